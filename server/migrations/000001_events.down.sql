@@ -1,0 +1,1 @@
+DROP TABLE cancellations, event_slugs, events;

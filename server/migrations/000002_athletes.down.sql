@@ -1,0 +1,1 @@
+DROP TABLE milestone_defs, volunteer_roles, results, athletes;
