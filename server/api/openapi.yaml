@@ -614,10 +614,22 @@ components:
       properties:
         linkedAthleteId: { $ref: '#/components/schemas/AthleteId' }
         allowUnverified: { type: boolean, description: 'Accept linkedAthleteId although the provider cannot be asked.' }
-        homeEventId: { type: string, maxLength: 100, nullable: true }
+        homeEventId:
+          type: string
+          maxLength: 100
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
         notifyResults: { type: boolean }
         notifyCancellations: { type: boolean }
-        pushToken: { type: string, maxLength: 512, nullable: true }
+        pushToken:
+          type: string
+          maxLength: 512
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
     NotificationKind:
       type: string
       enum: [result, cancellation]
@@ -640,7 +652,7 @@ components:
         notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
     LiveTopic:
       type: string
-      description: "athlete" covers the athlete, the history and the follow entry of athleteId.
+      description: 'The topic "athlete" covers the athlete, the history and the follow entry of athleteId.'
       enum: [athlete, follows, profile, events, cancellations, notifications]
     LiveMessage:
       type: object

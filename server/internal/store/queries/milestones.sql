@@ -1,0 +1,2 @@
+-- name: ListMilestones :many
+SELECT category, threshold FROM milestone_defs ORDER BY category, threshold;
