@@ -3,6 +3,7 @@ SELECT
     a.last_synced_at,
     s.attempted_at,
     s.history_fetched_at,
+    coalesce(a.run_count + a.junior_run_count, 0)::integer AS result_count,
     coalesce(s.attempt_count, 0)::integer AS attempt_count,
     coalesce(s.outcome, 'ok')::text AS outcome
 FROM (SELECT sqlc.arg(athlete_id)::text AS id) AS requested
@@ -17,7 +18,7 @@ ON CONFLICT (athlete_id) DO UPDATE
 SET lease_token = excluded.lease_token, lease_expires_at = excluded.lease_expires_at
 WHERE (s.lease_token IS NULL OR s.lease_expires_at <= now()) AND s.attempt_count = sqlc.arg(attempt_count);
 
--- name: SetSyncLeaseExpiry :exec
+-- name: RenewSyncLease :exec
 UPDATE athlete_sync_states
 SET lease_expires_at = now() + make_interval(secs => sqlc.arg(lease_seconds)::float8)
 WHERE athlete_id = sqlc.arg(athlete_id) AND lease_token = sqlc.arg(lease_token)::uuid;
@@ -59,21 +60,15 @@ SET last_synced_at = sqlc.arg(synced_at)::timestamptz,
     volunteer_count = coalesce(sqlc.narg(volunteer_count)::integer, volunteer_count)
 WHERE id = sqlc.arg(id);
 
--- name: ListStoredResults :many
-SELECT * FROM results WHERE athlete_id = $1;
-
 -- One row per slug, so that a renamed event matches under its old and its new slug.
 -- name: ListRecentResultsBySlug :many
-SELECT s.slug, r.run_date, r.time_seconds, r.position, r.gender_position, r.age_grade
+SELECT s.slug, r.run_date, r.time_seconds, r.position, r.gender_position
 FROM results r
 JOIN event_slugs s USING (event_id)
 WHERE r.athlete_id = $1 AND r.run_date >= $2;
 
--- name: CountStoredResults :one
-SELECT count(*) FROM results WHERE athlete_id = $1;
-
--- name: DeleteStoredResults :exec
-DELETE FROM results WHERE athlete_id = $1;
+-- name: DeleteStoredResults :many
+DELETE FROM results WHERE athlete_id = $1 RETURNING *;
 
 -- name: InsertStoredResults :copyfrom
 INSERT INTO results (athlete_id, run_date, event_id, run_number, time_seconds, position, gender_position, age_grade, age_category, activity_type)

@@ -1,0 +1,1 @@
+DROP TABLE notifications, job_runs, athlete_sync_states;
