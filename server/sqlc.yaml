@@ -21,3 +21,7 @@ sql:
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: pg_catalog.int4, go_type: { type: int } }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
+          # sqlc infers NOT NULL from the first argument of coalesce, although it comes from an outer join.
+          - { column: account_athletes.last_synced_at, go_type: { import: time, type: Time, pointer: true } }
+          # The only record is latest_result in follows.sql.
+          - { db_type: record, go_type: { type: ListAccountResultsRow, pointer: true } }

@@ -1,1 +1,1 @@
-DROP TABLE follows, user_profiles;
+DROP TABLE attempt_counters, account_codes, device_keys, follows, user_profiles;

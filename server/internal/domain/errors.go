@@ -36,6 +36,9 @@ const (
 	CodeStorageUnavailable   Code = "storage_unavailable"
 )
 
+// ErrAccountDeleted reports a valid token whose account does not exist any more.
+var ErrAccountDeleted = Errorf(CodeUnauthorized, "the account of the bearer token was deleted")
+
 // Error is a failure that the API reports. Detail is sent to the client; Cause is only logged.
 type Error struct {
 	Code   Code

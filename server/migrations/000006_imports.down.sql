@@ -1,0 +1,1 @@
+DROP TABLE activity_marks, imported_results, imports;
