@@ -1,0 +1,1 @@
+DROP TABLE provider_pauses, provider_rate_limit;
