@@ -1,1 +1,1 @@
-DROP TABLE notifications, job_runs, athlete_sync_states;
+DROP TABLE notifications, scheduled_jobs, athlete_sync_states;

@@ -12,9 +12,9 @@ CREATE TABLE athlete_sync_states (
     history_fetched_at timestamptz
 );
 
-CREATE TABLE job_runs (
+CREATE TABLE scheduled_jobs (
     name text PRIMARY KEY,
-    started_at timestamptz NOT NULL,
+    due_at timestamptz NOT NULL,
     failure_count integer NOT NULL
 );
 
