@@ -6,13 +6,26 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"saturdayfive/server/api"
+	"saturdayfive/server/internal/account"
+	"saturdayfive/server/internal/cancellation"
+	"saturdayfive/server/internal/catalogue"
+	"saturdayfive/server/internal/history"
+	"saturdayfive/server/internal/imports"
+	"saturdayfive/server/internal/live"
+	"saturdayfive/server/internal/notification"
 )
 
-// Server implements the generated handler interface.
+// Server implements the generated handler interface. A handler's error takes precedence over its response.
 type Server struct {
-	api.StrictServerInterface
+	Pool          *pgxpool.Pool
+	Logger        *slog.Logger
+	Accounts      *account.Service
+	History       *history.Service
+	Imports       *imports.Service
+	Catalogue     *catalogue.Service
+	Cancellations *cancellation.Service
+	Notifications *notification.Service
+	Hub           *live.Hub
 
-	Pool   *pgxpool.Pool
-	Logger *slog.Logger
+	eventListCache eventListCache
 }
