@@ -61,7 +61,7 @@ func (s *Service) replaceCancellations(ctx context.Context, cancellations []prov
 	if err != nil {
 		return fmt.Errorf("store cancellations: %w", err)
 	}
-	s.logger.InfoContext(ctx, "cancellations refreshed", "fetched_count", len(cancellations), "stored_count", storedCount)
+	s.logger.InfoContext(ctx, "cancellations refreshed", "fetchedCount", len(cancellations), "storedCount", storedCount)
 	return nil
 }
 

@@ -27,7 +27,7 @@ func (s *Service) Run(ctx context.Context) {
 		case event := <-s.courseNoteQueue:
 			err := s.fetchCourseNote(ctx, event)
 			if err != nil && ctx.Err() == nil && !errors.Is(err, provider.ErrNotConfigured) {
-				s.logger.WarnContext(ctx, "course note not fetched", "event_id", event.ID, "error", err)
+				s.logger.WarnContext(ctx, "course note not fetched", "eventId", event.ID, "error", err)
 			}
 		}
 	}
