@@ -205,6 +205,8 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/FollowList' }
+        '304':
+          description: The If-None-Match header matches the current ETag.
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createFollow

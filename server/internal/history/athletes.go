@@ -74,6 +74,11 @@ func (s *Service) EnsureAthlete(ctx context.Context, userID uuid.UUID, athleteID
 		store.InsertUnverifiedAthleteParams{ID: athleteID, ProviderStatus: string(provider.GetStatus(fetchError))})
 }
 
+// ListMilestones returns the thresholds of every category, which an operator can edit in milestone_defs.
+func (s *Service) ListMilestones(ctx context.Context) ([]store.MilestoneDef, error) {
+	return store.New(s.pool).ListMilestones(ctx)
+}
+
 // getAthleteWithHistory returns an athlete whose LastSyncedAt is set.
 func (s *Service) getAthleteWithHistory(ctx context.Context, userID uuid.UUID, athleteID string) (Athlete, error) {
 	athlete, err := s.readAthlete(ctx, userID, athleteID)

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bytes"
+	"encoding/json"
 	"net/http"
 	"strconv"
 	"time"
@@ -21,4 +22,27 @@ func serveJSON(w http.ResponseWriter, r *http.Request, etag string, body []byte)
 	w.Header().Set("Cache-Control", "private, no-cache")
 	w.Header().Set("ETag", etag)
 	http.ServeContent(w, r, "", time.Time{}, bytes.NewReader(body))
+}
+
+// conditionalResponse sends content with an ETag, in place of a generated 200 or 304 response.
+type conditionalResponse struct {
+	request *http.Request
+	content any
+}
+
+func (response conditionalResponse) VisitListResultsResponse(w http.ResponseWriter) error {
+	return response.write(w)
+}
+
+func (response conditionalResponse) VisitListFollowsResponse(w http.ResponseWriter) error {
+	return response.write(w)
+}
+
+func (response conditionalResponse) write(w http.ResponseWriter) error {
+	body, err := json.Marshal(response.content)
+	if err != nil {
+		return err
+	}
+	serveJSON(w, response.request, computeETag(body), body)
+	return nil
 }

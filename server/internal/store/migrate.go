@@ -1,6 +1,7 @@
 package store
 
 import (
+	"context"
 	"errors"
 	"fmt"
 
@@ -12,6 +13,19 @@ import (
 
 	"saturdayfive/server/migrations"
 )
+
+// OpenMigrated is Open followed by Migrate.
+func OpenMigrated(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	pool, err := Open(ctx, databaseURL)
+	if err != nil {
+		return nil, err
+	}
+	if err := Migrate(pool); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return pool, nil
+}
 
 // Migrate applies the pending migrations. An advisory lock serialises replicas that start together.
 func Migrate(pool *pgxpool.Pool) error {

@@ -142,15 +142,11 @@ func createTemplate(ctx context.Context, name string) error {
 	if err != nil {
 		return err
 	}
-	pool, err := store.Open(ctx, databaseURL)
+	pool, err := store.OpenMigrated(ctx, databaseURL)
 	if err != nil {
 		return err
 	}
-	err = store.Migrate(pool)
 	pool.Close()
-	if err != nil {
-		return err
-	}
 	return executeOnServer("ALTER DATABASE " + temporaryName + " RENAME TO " + name)
 }
 
