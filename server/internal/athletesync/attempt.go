@@ -34,8 +34,8 @@ func findProviderOutcome(err error) (outcome string, isFound bool) {
 	return outcomeUnavailable, false
 }
 
-// runAttempt fetches and stores one athlete under held. When ctx ends or the database is unreachable it
-// records nothing, so the athlete stays due and the lease expires.
+// runAttempt fetches and stores one athlete under held. An interrupted attempt records nothing, so the
+// athlete stays due.
 func (s *Service) runAttempt(ctx context.Context, held lease, state syncState, fetch fetchFunc) error {
 	renewalCtx, stopRenewal := context.WithCancel(ctx)
 	defer stopRenewal()
@@ -45,8 +45,13 @@ func (s *Service) runAttempt(ctx context.Context, held lease, state syncState, f
 	if err == nil {
 		err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return s.savePages(ctx, tx, held, state, fetched) })
 	}
+	if err == nil {
+		return nil
+	}
 	_, isProviderError := findProviderOutcome(err)
-	if err == nil || ctx.Err() != nil || errors.Is(err, errLeaseLost) || (!isProviderError && store.IsTransientError(err)) {
+	isConnectionLost := !isProviderError && store.IsTransientError(err)
+	if ctx.Err() != nil || isConnectionLost || errors.Is(err, errLeaseLost) {
+		s.releaseLease(ctx, held)
 		return err
 	}
 	return errors.Join(err, s.saveFailure(ctx, held, err))
@@ -60,7 +65,7 @@ func (s *Service) saveFailure(ctx context.Context, held lease, cause error) erro
 	}
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		queries := store.New(tx)
-		if err := s.releaseLease(ctx, queries, held, outcome, pages{}); err != nil {
+		if err := s.finishAttempt(ctx, queries, held, outcome, pages{}); err != nil {
 			return err
 		}
 		changedRowCount, err := queries.SetAthleteProviderStatus(ctx, store.SetAthleteProviderStatusParams{

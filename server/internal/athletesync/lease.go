@@ -12,9 +12,10 @@ import (
 
 const (
 	// A short lease that is renewed lets another replica take over soon after a process is killed.
-	leaseDuration      = 6 * time.Second
-	leaseRenewInterval = 2 * time.Second
-	leasePollInterval  = 100 * time.Millisecond
+	leaseDuration       = 6 * time.Second
+	leaseRenewInterval  = 2 * time.Second
+	leaseReleaseTimeout = 500 * time.Millisecond
+	leasePollInterval   = 100 * time.Millisecond
 )
 
 var errLeaseLost = errors.New("sync lease expired and another attempt acquired it")
@@ -79,9 +80,16 @@ func (s *Service) renewLease(ctx context.Context, held lease) {
 	}
 }
 
-// releaseLease records the end of an attempt. It fails when held was taken over, so that the transaction of
-// an older fetch cannot overwrite a newer one.
-func (s *Service) releaseLease(ctx context.Context, queries *store.Queries, held lease, outcome string, fetched pages) error {
+// releaseLease gives up held without recording an attempt. If that fails, the lease expires by itself.
+func (s *Service) releaseLease(ctx context.Context, held lease) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), leaseReleaseTimeout)
+	defer cancel()
+	_ = s.queries.ReleaseSyncLease(ctx, store.ReleaseSyncLeaseParams{AthleteID: held.athleteID, LeaseToken: held.token})
+}
+
+// finishAttempt records an attempt and releases held. It fails when held was taken over, so that the
+// transaction of an older fetch cannot overwrite a newer one.
+func (s *Service) finishAttempt(ctx context.Context, queries *store.Queries, held lease, outcome string, fetched pages) error {
 	rowCount, err := queries.FinishSyncAttempt(ctx, store.FinishSyncAttemptParams{
 		AthleteID:   held.athleteID,
 		LeaseToken:  held.token,

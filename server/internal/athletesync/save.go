@@ -23,12 +23,12 @@ func (s *Service) savePages(ctx context.Context, tx pgx.Tx, held lease, state sy
 	if fetched.summary != nil {
 		summary = *fetched.summary
 	}
-	eventIDs, err := catalogue.ResolveEvents(ctx, tx, results, summary.VolunteerRoles)
+	eventIDs, err := resolveEvents(ctx, tx, results, summary.VolunteerRoles)
 	if err != nil {
 		return fmt.Errorf("resolve events: %w", err)
 	}
 	queries := store.New(tx)
-	if err := s.releaseLease(ctx, queries, held, outcomeOK, fetched); err != nil {
+	if err := s.finishAttempt(ctx, queries, held, outcomeOK, fetched); err != nil {
 		return err
 	}
 
@@ -56,6 +56,14 @@ func (s *Service) savePages(ctx context.Context, tx pgx.Tx, held lease, state sy
 		}
 	}
 	return publishAthlete(ctx, tx, held.athleteID)
+}
+
+// resolveEvents spares the most common attempt, an unchanged summary, from locking the catalogue.
+func resolveEvents(ctx context.Context, tx pgx.Tx, results []provider.Result, roles []provider.VolunteerRole) (map[string]string, error) {
+	if len(results) == 0 && len(roles) == 0 {
+		return nil, nil
+	}
+	return catalogue.ResolveEvents(ctx, tx, results, roles)
 }
 
 // replaceHistory returns the results that are neither stored already nor corrections.

@@ -23,6 +23,10 @@ UPDATE athlete_sync_states
 SET lease_expires_at = now() + make_interval(secs => sqlc.arg(lease_seconds)::float8)
 WHERE athlete_id = sqlc.arg(athlete_id) AND lease_token = sqlc.arg(lease_token)::uuid;
 
+-- name: ReleaseSyncLease :exec
+UPDATE athlete_sync_states SET lease_token = NULL
+WHERE athlete_id = sqlc.arg(athlete_id) AND lease_token = sqlc.arg(lease_token)::uuid;
+
 -- name: FinishSyncAttempt :execrows
 UPDATE athlete_sync_states
 SET lease_token = NULL,
