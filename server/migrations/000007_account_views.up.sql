@@ -56,12 +56,13 @@ CREATE INDEX results_by_time ON results (athlete_id, time_seconds, run_date, eve
 CREATE INDEX imported_results_by_time ON imported_results (import_id, time_seconds, run_date, event_id);
 
 -- The PB of one series (5k or junior): the lowest time among run results, the earliest on a tie.
+-- With "= 'run'" the planner would expect few matches and sort the history instead of using the index.
 CREATE FUNCTION find_personal_best(for_user_id uuid, for_athlete_id text, for_import_id bigint, for_junior boolean)
 RETURNS TABLE (run_date date, event_id text) LANGUAGE sql STABLE AS $$
     SELECT r.run_date, r.event_id
     FROM account_results r
     WHERE r.user_id = for_user_id AND r.athlete_id = for_athlete_id AND r.import_id = for_import_id
-        AND r.is_junior = for_junior AND r.activity_type = 'run'
+        AND r.is_junior = for_junior AND r.activity_type NOT IN ('walk', 'jog')
     ORDER BY r.time_seconds, r.run_date, r.event_id
     LIMIT 1
 $$;

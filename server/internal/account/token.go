@@ -2,11 +2,13 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"saturdayfive/server/internal/domain"
 	"saturdayfive/server/internal/store"
@@ -20,6 +22,8 @@ var errInvalidToken = domain.Errorf(domain.CodeUnauthorized, "the bearer token i
 type Identity struct {
 	UserID    uuid.UUID
 	ExpiresAt time.Time
+	// CatalogueRevision is read in the same query as the account.
+	CatalogueRevision int64
 }
 
 // Authenticate verifies token and that its account exists. A database failure is never CodeUnauthorized,
@@ -35,14 +39,14 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 	if err != nil {
 		return Identity{}, errInvalidToken
 	}
-	exists, err := store.New(s.Pool).HasProfile(ctx, userID)
+	catalogueRevision, err := store.New(s.Pool).AuthenticateAccount(ctx, userID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return Identity{}, domain.ErrAccountDeleted
+	}
 	if err != nil {
 		return Identity{}, fmt.Errorf("read account: %w", err)
 	}
-	if !exists {
-		return Identity{}, domain.ErrAccountDeleted
-	}
-	return Identity{UserID: userID, ExpiresAt: claims.ExpiresAt.Time}, nil
+	return Identity{UserID: userID, ExpiresAt: claims.ExpiresAt.Time, CatalogueRevision: catalogueRevision}, nil
 }
 
 func (s *Service) issueToken(userID uuid.UUID) (string, error) {

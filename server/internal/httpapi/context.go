@@ -30,6 +30,11 @@ func getTokenExpiry(ctx context.Context) time.Time {
 	return ctx.Value(identityKey{}).(account.Identity).ExpiresAt
 }
 
+// getCatalogueRevision returns the revision at the start of the request. It panics in a public operation.
+func getCatalogueRevision(ctx context.Context) int64 {
+	return ctx.Value(identityKey{}).(account.Identity).CatalogueRevision
+}
+
 // getClientAddress returns the key of per-client rate limits: an IPv4 address or an IPv6 /64 prefix.
 func getClientAddress(ctx context.Context) string {
 	return httprate.CanonicalizeIP(middleware.GetClientIP(ctx))

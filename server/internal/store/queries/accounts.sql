@@ -1,5 +1,6 @@
--- name: HasProfile :one
-SELECT EXISTS (SELECT 1 FROM user_profiles WHERE user_id = $1);
+-- name: AuthenticateAccount :one
+-- Returns no row for a deleted account. The revision saves GET /events a second round trip.
+SELECT c.revision AS catalogue_revision FROM user_profiles p, catalogue_state c WHERE p.user_id = $1;
 
 -- name: GetProfile :one
 SELECT * FROM user_profiles WHERE user_id = $1;
