@@ -13,6 +13,7 @@ const unitedKingdomTimeZone = "Europe/London"
 var territoriesByTimeZone = map[string]string{
 	"Africa/Mbabane":     "Eswatini",
 	"Africa/Windhoek":    "Namibia",
+	"America/Cayman":     "Cayman Islands",
 	"Atlantic/St_Helena": "St Helena",
 	"Atlantic/Stanley":   "Falkland Islands",
 	"Europe/Gibraltar":   "Gibraltar",

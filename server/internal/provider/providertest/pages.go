@@ -1,4 +1,4 @@
-// Package providertest renders small pages with the structure of the results website, for tests.
+// Package providertest holds a stub provider, and renders small pages with the structure of the results website.
 package providertest
 
 import (
