@@ -95,7 +95,7 @@ func getLatestRunNumber(event provider.Event) int {
 	if event.Slug == bushySlug {
 		return 1094
 	}
-	return 260 + hashText(event.Slug)%620
+	return 320 + hashText(event.Slug)%560
 }
 
 func getFinisherCount(event provider.Event) int {
