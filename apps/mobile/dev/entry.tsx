@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/Root';
+
+import { previewServices } from './preview-services';
+
+registerRootComponent(() => <Root services={previewServices} />);

@@ -1,0 +1,36 @@
+import type { ActivityTypeRequest, MilestoneDef } from '@saturday-five/shared';
+
+import { FakeProblem, type FakeRequest, type FakeRoutes } from './state';
+import { createProviderProblem, findAthlete, viewAthlete, viewResults } from './views';
+
+const MILESTONES: MilestoneDef[] = [
+  ...(['run', 'walk', 'jog', 'volunteer'] as const).flatMap((category) =>
+    [25, 50, 100, 250, 500, 1000].map((threshold) => ({ category, threshold })),
+  ),
+  ...[11, 21, 50, 100, 250].map((threshold) => ({ category: 'junior' as const, threshold })),
+];
+
+export const athleteRoutes: FakeRoutes = {
+  'GET /athletes/:id': ({ state, params: [athleteId = ''], getAccount }) =>
+    viewAthlete(state, getAccount(), athleteId),
+  'GET /athletes/:id/results'({ state, params: [athleteId = ''] }) {
+    const { lastSyncedAt } = findAthlete(state, athleteId);
+    if (!lastSyncedAt) throw createProviderProblem(state);
+    return { results: viewResults(state, athleteId), lastSyncedAt, providerStatus: state.providerStatus };
+  },
+  'PUT /athletes/:id/results/:resultId/activity-type'({
+    state,
+    params,
+    body,
+  }: FakeRequest<ActivityTypeRequest>) {
+    const result = state.results.find(({ athleteId, id }) => athleteId === params[0] && id === params[1]);
+    if (!result) throw new FakeProblem(404, 'not_found');
+    result.activityType = body.activityType;
+  },
+  // The fake does not parse pages: an import verifies the athlete and reports the results in the state.
+  'POST /athletes/:id/imports'({ state, params: [athleteId = ''] }) {
+    findAthlete(state, athleteId).lastSyncedAt = new Date().toISOString();
+    return { resultCount: viewResults(state, athleteId).length };
+  },
+  'GET /milestones': () => ({ milestones: MILESTONES }),
+};

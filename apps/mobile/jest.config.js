@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@sentry',
+  '@gorhom',
+  '@shopify/flash-list',
+  'victory',
+  'lucide-react-native',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
+    // expo-router's test library installs this mock, which breaks the bottom sheet.
+    '^react-native-reanimated/mock$': '<rootDir>/test/actual-reanimated.ts',
+  },
+  // The first test of a file loads every route, which is slow on a cold transform cache.
+  testTimeout: 300_000,
+};

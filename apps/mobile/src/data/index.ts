@@ -1,0 +1,3 @@
+export * from './error-messages';
+export * from './queries';
+export * from './use-update-profile';

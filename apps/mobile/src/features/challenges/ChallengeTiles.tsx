@@ -1,0 +1,3 @@
+export function ChallengeTiles(_props: { athleteId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextMilestoneCard(_props: { athleteId: string }) {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+
+import { CelebrationHost } from '@/features/achievements/CelebrationHost';
+import { FollowQueueWorker } from '@/features/friends/FollowQueueWorker';
+import { LiveUpdates } from '@/features/live/LiveUpdates';
+import { useSessionUpkeep } from '@/features/session/use-session-upkeep';
+import { LinkedAthleteIdContext, useSession } from '@/runtime';
+
+function AccountStack() {
+  useSessionUpkeep();
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <LiveUpdates />
+      <FollowQueueWorker />
+      <CelebrationHost />
+    </>
+  );
+}
+
+export function AccountLayout() {
+  const session = useSession();
+  if (!session?.token) return null;
+  return (
+    <LinkedAthleteIdContext value={session.athleteId}>
+      <AccountStack />
+    </LinkedAthleteIdContext>
+  );
+}

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+
+import { ToastHost } from '@/components';
+import { useServices, useSession, useSettings } from '@/runtime';
+import { useTheme } from '@/theme';
+
+export function RootLayout() {
+  const { systemUi } = useServices();
+  const { appearance } = useSettings();
+  const { scheme, colors } = useTheme();
+  const isSignedIn = !!useSession()?.token;
+
+  useEffect(() => systemUi.setAppearance(appearance, colors.background), [systemUi, appearance, colors]);
+  useEffect(() => systemUi.hideSplashScreen(), [systemUi]);
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(guest)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Screen name="scan" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="emergency-contact" />
+      </Stack>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

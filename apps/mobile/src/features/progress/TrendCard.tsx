@@ -1,0 +1,3 @@
+export function TrendCard(_props: { athleteId: string }) {
+  return null;
+}

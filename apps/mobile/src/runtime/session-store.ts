@@ -1,0 +1,41 @@
+import { zAthleteId } from '@saturday-five/shared';
+import { z } from 'zod';
+import { createStore } from 'zustand';
+
+import type { SecureStorage } from '@/services';
+
+import { readStoredValue, writeStoredValue, type StoredValue } from './stored-value';
+
+const sessionSchema = z.object({
+  /** Null once the server has rejected it. The rest is kept for the barcode and for linking again. */
+  token: z.string().nullable(),
+  tokenIssuedAt: z.number(),
+  userId: z.string(),
+  athleteId: zAthleteId,
+  athleteName: z.string(),
+});
+
+export type StoredSession = z.infer<typeof sessionSchema>;
+
+export const STORED_SESSION: StoredValue<StoredSession | null> = {
+  key: 'session.v1',
+  schema: sessionSchema.nullable(),
+  defaultValue: null,
+};
+
+export type SessionStore = Awaited<ReturnType<typeof loadSessionStore>>;
+
+export async function loadSessionStore(secureStorage: SecureStorage) {
+  const initialSession = await readStoredValue(secureStorage, STORED_SESSION);
+  const store = createStore(() => ({ session: initialSession }));
+
+  /** Applies `session` only once it is stored, so that a failed write is never shown as a success. */
+  async function saveSession(session: StoredSession | null): Promise<void> {
+    await (session
+      ? writeStoredValue(secureStorage, STORED_SESSION, session)
+      : secureStorage.removeItem(STORED_SESSION.key));
+    store.setState({ session });
+  }
+
+  return { ...store, saveSession, getSession: () => store.getState().session };
+}

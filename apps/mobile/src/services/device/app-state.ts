@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+import type { ObservedFlag } from '../system';
+
+export const appState: ObservedFlag = {
+  subscribe(listener) {
+    // iOS ignores a brightness change from the background, so "inactive" already counts as left.
+    const report = () =>
+      listener(AppState.currentState !== 'background' && AppState.currentState !== 'inactive');
+    report();
+    const subscription = AppState.addEventListener('change', report);
+    return () => subscription.remove();
+  },
+};

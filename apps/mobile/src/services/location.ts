@@ -1,0 +1,5 @@
+import type { PermissionStatus } from './system';
+
+export interface LocationService {
+  getPermission(): Promise<PermissionStatus>;
+}
