@@ -1,7 +1,6 @@
 package athletesync
 
 import (
-	"errors"
 	"time"
 
 	"saturdayfive/server/internal/provider"
@@ -49,7 +48,7 @@ func (s *Service) refreshAthlete(athleteID string) {
 		return s.isOlderThan(state.LastSyncedAt, StaleAge) && s.isOlderThan(state.AttemptedAt, minRefreshInterval)
 	}
 	err := s.syncIfDue(provider.WithBackgroundPriority(s.lifetime), athleteID, isDue, s.fetchChangedPages)
-	if _, isRecorded := findProviderOutcome(err); err != nil && !isRecorded && !errors.Is(err, s.lifetime.Err()) {
+	if _, isRecorded := findProviderOutcome(err); err != nil && !isRecorded && s.lifetime.Err() == nil {
 		s.logger.Error("athlete refresh failed", "error", err)
 	}
 }
