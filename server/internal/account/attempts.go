@@ -43,6 +43,7 @@ func (s *Service) countAttempt(ctx context.Context, limit attemptLimit, subject 
 	return nil
 }
 
-func (s *Service) uncountAttempt(ctx context.Context, queries *store.Queries, limit attemptLimit, subject string) error {
+// discountAttempt reverses countAttempt, for limits that apply to failures only.
+func (s *Service) discountAttempt(ctx context.Context, queries *store.Queries, limit attemptLimit, subject string) error {
 	return queries.DecrementAttemptCount(ctx, s.computeKeyedHash(limit.name, subject))
 }

@@ -58,10 +58,10 @@ func (s *Service) RedeemCode(ctx context.Context, code, deviceKey, clientAddress
 		if err != nil {
 			return uuid.Nil, err
 		}
-		if err := s.uncountAttempt(ctx, queries, signInFailuresPerClient, clientAddress); err != nil {
+		if err := s.discountAttempt(ctx, queries, signInFailuresPerClient, clientAddress); err != nil {
 			return uuid.Nil, err
 		}
-		return userID, s.uncountAttempt(ctx, queries, signInFailuresInTotal, "")
+		return userID, s.discountAttempt(ctx, queries, signInFailuresInTotal, "")
 	})
 }
 

@@ -46,7 +46,7 @@ func LoadDatabase() (Database, error) {
 	return env.ParseAs[Database]()
 }
 
-// Load parses environment, and reports every invalid variable in one error.
+// Load parses and validates environment.
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {

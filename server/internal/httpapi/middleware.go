@@ -75,15 +75,15 @@ func (s *Server) limitRequest(next http.Handler) http.Handler {
 	})
 }
 
-// newSignInRateLimiter limits each /auth route separately, per client address and replica.
-func (s *Server) newSignInRateLimiter(limitPerMinute int) api.MiddlewareFunc {
+// newRateLimiter limits each /auth route and the upload route separately, per client address and replica.
+func (s *Server) newRateLimiter(limitPerMinute int) api.MiddlewareFunc {
 	getKey := func(r *http.Request) (string, error) {
 		return getRoutePattern(r) + " " + getClientAddress(r.Context()), nil
 	}
 	limiter := httprate.LimitBy(limitPerMinute, time.Minute, getKey, httprate.WithLimitHandler(func(w http.ResponseWriter, r *http.Request) {
 		s.writeProblem(w, r, domain.Errorf(domain.CodeRateLimited, "the limit of %d requests per minute is reached", limitPerMinute))
 	}))
-	return middleware.Maybe(limiter, isSignIn)
+	return middleware.Maybe(limiter, func(r *http.Request) bool { return isSignIn(r) || isUpload(r) })
 }
 
 // newClientIPResolver reads X-Forwarded-For only on connections from trustedProxies.

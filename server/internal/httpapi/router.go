@@ -15,7 +15,7 @@ import (
 )
 
 // NewHandler routes the operations of the contract to s.
-func (s *Server) NewHandler(signInLimitPerMinute int, trustedProxies []netip.Prefix) (http.Handler, error) {
+func (s *Server) NewHandler(rateLimitPerMinute int, trustedProxies []netip.Prefix) (http.Handler, error) {
 	validate, err := s.newValidator()
 	if err != nil {
 		return nil, err
@@ -48,6 +48,6 @@ func (s *Server) NewHandler(signInLimitPerMinute int, trustedProxies []netip.Pre
 		BaseRouter:       router,
 		ErrorHandlerFunc: s.writeRequestError,
 		// These run after routing, from last to first.
-		Middlewares: []api.MiddlewareFunc{validate, s.authenticate, s.limitRequest, s.newSignInRateLimiter(signInLimitPerMinute)},
+		Middlewares: []api.MiddlewareFunc{validate, s.authenticate, s.limitRequest, s.newRateLimiter(rateLimitPerMinute)},
 	})), nil
 }

@@ -75,6 +75,19 @@ func TerminateConnections(t testing.TB, pool *pgxpool.Pool) {
 	}
 }
 
+// RefuseConnections makes the database of pool unreachable until restore is called.
+func RefuseConnections(t testing.TB, pool *pgxpool.Pool) (restore func()) {
+	t.Helper()
+	setAllowed := func(isAllowed bool) {
+		if err := executeOnServer(fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", pool.Config().ConnConfig.Database, isAllowed)); err != nil {
+			t.Fatal(err)
+		}
+	}
+	setAllowed(false)
+	TerminateConnections(t, pool)
+	return func() { setAllowed(true) }
+}
+
 func getServerURL() string {
 	if serverURL := os.Getenv("DATABASE_URL"); serverURL != "" {
 		return serverURL
