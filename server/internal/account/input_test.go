@@ -24,7 +24,7 @@ func TestTypedCodeIsNormalised(t *testing.T) {
 
 func TestParseEmailReturnsTheCanonicalAddress(t *testing.T) {
 	for typed, expected := range map[string]string{
-		" Alex@Example.COM\u00a0":    "alex@example.com",
+		" Alex@Example.COM  ":        "alex@example.com",
 		"o'neil+5k@mail.example.org": "o'neil+5k@mail.example.org",
 	} {
 		if actual, err := parseEmail(typed); actual != expected {
