@@ -69,11 +69,6 @@ func (s *Service) RefreshIfStale(ctx context.Context) error {
 	return nil
 }
 
-// GetRevision returns a number that increases whenever the result of ListActiveEvents changes.
-func (s *Service) GetRevision(ctx context.Context) (int64, error) {
-	return store.New(s.pool).GetCatalogueRevision(ctx)
-}
-
 // ListActiveEvents returns the events of the current catalogue, with their corrections applied.
 func (s *Service) ListActiveEvents(ctx context.Context) ([]store.ListActiveEventsRow, error) {
 	return store.New(s.pool).ListActiveEvents(ctx)

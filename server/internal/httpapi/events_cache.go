@@ -33,12 +33,9 @@ type eventListCache struct {
 	list  *encodedEventList
 }
 
-// getList reads the revision on every call, so a change by another replica or a command shows at once.
+// getList compares the revision on every call, so a change by another replica or a command shows at once.
 func (c *eventListCache) getList(ctx context.Context, service *catalogue.Service) (*encodedEventList, error) {
-	revision, err := service.GetRevision(ctx)
-	if err != nil {
-		return nil, fmt.Errorf("read catalogue revision: %w", err)
-	}
+	revision := getCatalogueRevision(ctx)
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.list != nil && c.list.revision == revision {

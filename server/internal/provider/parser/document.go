@@ -23,13 +23,15 @@ type document struct {
 }
 
 func parseDocument(page []byte) (document, error) {
-	text := decodeToUTF8(page)
-	root, err := goquery.NewDocumentFromReader(bytes.NewReader(text))
+	markup, hasHTMLEndTag, err := simplifyMarkup(decodeToUTF8(page))
+	if err != nil {
+		return document{}, err
+	}
+	root, err := goquery.NewDocumentFromReader(bytes.NewReader(markup))
 	if err != nil {
 		return document{}, newError(ErrWrongPage, "%v", err)
 	}
-	hasEndTag := bytes.Contains(text, []byte("</html>")) || bytes.Contains(text, []byte("</HTML>"))
-	return document{Document: root, isTruncated: !hasEndTag}, nil
+	return document{Document: root, isTruncated: !hasHTMLEndTag}, nil
 }
 
 func (d document) checkComplete() error {

@@ -32,7 +32,8 @@ func parseAthletePage(page []byte, athleteID string) (athletePage, error) {
 	if err != nil {
 		return athletePage{}, err
 	}
-	for _, heading := range root.Find("h2").EachIter() {
+	// Reading the text of nested headings would take quadratic time.
+	for _, heading := range root.Find("h2:not(:has(h2))").EachIter() {
 		match := headingPattern.FindStringSubmatch(getText(heading))
 		if match == nil {
 			continue

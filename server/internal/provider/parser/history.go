@@ -71,7 +71,7 @@ func parseHistoryTable(page []byte, athleteID string) (historyTable, error) {
 // findHistoryTable returns the table with seven columns of which the first two link to results, or an
 // empty selection. The summary's per-event table has seven too, but its second column is a count.
 func findHistoryTable(content *goquery.Selection) *goquery.Selection {
-	return content.Find("table").FilterFunction(func(_ int, table *goquery.Selection) bool {
+	return content.Find("table:not(:has(table))").FilterFunction(func(_ int, table *goquery.Selection) bool {
 		rows := listRowCells(table)
 		if len(rows) == 0 || rows[0].Length() < historyColumnCount {
 			return false

@@ -33,6 +33,7 @@ func TestParseHistoryAcceptsMarkupVariants(t *testing.T) {
 		"zero hours":           {"24:43", "00:24:43"},
 		"provider's PB marker": {"<td>\u00a0</td>", "<td> 自己最高記録\u00a0</td>"},
 		"XML declaration":      {"<h2>", `<?xml version="1.0"?><h2>`},
+		"inline SVG":           {"<h2>", "<svg><title/><style/></svg><h2>"},
 		"unrelated heading":    {"<h2>", "<h2>Cookies</h2><h2>"},
 		"decomposed accent":    {"é", "e\u0301"},
 	} {

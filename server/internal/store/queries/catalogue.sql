@@ -4,9 +4,6 @@ SELECT pg_advisory_xact_lock(hashtext('catalogue'));
 -- name: LockCatalogueShared :exec
 SELECT pg_advisory_xact_lock_shared(hashtext('catalogue'));
 
--- name: GetCatalogueRevision :one
-SELECT revision FROM catalogue_state;
-
 -- name: IncrementCatalogueRevision :exec
 UPDATE catalogue_state SET revision = revision + 1;
 
