@@ -1,14 +1,8 @@
-import type { ActivityTypeRequest, MilestoneDef } from '@saturday-five/shared';
+import type { ActivityTypeRequest } from '@saturday-five/shared';
+import { MILESTONE_DEFINITIONS } from '@saturday-five/shared/testing';
 
 import { FakeProblem, type FakeRequest, type FakeRoutes } from './state';
 import { createProviderProblem, findAthlete, viewAthlete, viewResults } from './views';
-
-const MILESTONES: MilestoneDef[] = [
-  ...(['run', 'walk', 'jog', 'volunteer'] as const).flatMap((category) =>
-    [25, 50, 100, 250, 500, 1000].map((threshold) => ({ category, threshold })),
-  ),
-  ...[11, 21, 50, 100, 250].map((threshold) => ({ category: 'junior' as const, threshold })),
-];
 
 export const athleteRoutes: FakeRoutes = {
   'GET /athletes/:id': ({ state, params: [athleteId = ''], getAccount }) =>
@@ -32,5 +26,5 @@ export const athleteRoutes: FakeRoutes = {
     findAthlete(state, athleteId).lastSyncedAt = new Date().toISOString();
     return { resultCount: viewResults(state, athleteId).length };
   },
-  'GET /milestones': () => ({ milestones: MILESTONES }),
+  'GET /milestones': () => ({ milestones: MILESTONE_DEFINITIONS }),
 };

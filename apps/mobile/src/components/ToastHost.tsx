@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
-const TAB_BAR_CLEARANCE = 76;
+export const TAB_BAR_CLEARANCE = 76;
 
 export function ToastHost() {
   const styles = useStyles();

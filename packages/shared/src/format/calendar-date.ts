@@ -8,6 +8,7 @@ const DAY_MS = 86_400_000;
 const DATE_PATTERNS = {
   day: 'd',
   month: 'MMM',
+  fullMonth: 'MMMM',
   weekday: 'EEEE',
   dayMonth: 'd MMM',
   monthYear: 'MMM yyyy',

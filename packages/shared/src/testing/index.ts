@@ -1,4 +1,6 @@
-import type { Athlete, Cancellation, Event, Result } from '../api';
+import type { Athlete, Cancellation, Event, Follow, Result } from '../api';
+
+export * from './catalogue';
 
 export function buildAthlete(overrides: Partial<Athlete> = {}): Athlete {
   return {
@@ -68,3 +70,20 @@ export function buildCancellation(
     ...overrides,
   };
 }
+
+export function buildFollow(overrides: Partial<Follow> = {}): Follow {
+  const { athlete = buildAthlete({ id: 'A300' }) } = overrides;
+  return {
+    athleteId: athlete.id,
+    nickname: null,
+    isFamily: false,
+    addedAt: '2026-01-03T12:00:00Z',
+    athlete,
+    latestResult: null,
+    runCount: 0,
+    juniorRunCount: 0,
+    ...overrides,
+  };
+}
+
+export * from './milestone-definitions';

@@ -1,5 +1,4 @@
-import { formatAthleteName, formatDate, MISSING_VALUE } from '@saturday-five/shared';
-import { router } from 'expo-router';
+import { formatDate, MISSING_VALUE } from '@saturday-five/shared';
 
 import {
   Button,
@@ -10,11 +9,15 @@ import {
   ScrollScreen,
   SectionLabel,
 } from '@/components';
-import { useAthlete, useResults } from '@/data';
+import { useResults } from '@/data';
+import { ResultAwards } from '@/features/achievements/ResultAwards';
+import { openEvent } from '@/features/events/event-routes';
+import { useAthleteName } from '@/features/friends/use-athlete-name';
 import { useLinkedAthleteId } from '@/runtime';
 
+import { ActivityTypePicker } from './ActivityTypePicker';
 import { ResultHeroCard } from './ResultHeroCard';
-import { ResultsFallback } from './ResultsStatus';
+import { ResultsFallback, ResultsStaleBanner } from './ResultsStatus';
 
 interface ResultDetailScreenProps {
   athleteId: string;
@@ -22,6 +25,7 @@ interface ResultDetailScreenProps {
 }
 
 function ResultDetail({ athleteId, resultId }: ResultDetailScreenProps) {
+  const isOwn = useLinkedAthleteId() === athleteId;
   const query = useResults(athleteId);
   const result = query.data?.results.find(({ id }) => id === resultId);
   // A notification can name a result that is newer than the cached history.
@@ -37,14 +41,17 @@ function ResultDetail({ athleteId, resultId }: ResultDetailScreenProps) {
   }
   return (
     <>
+      <ResultsStaleBanner athleteId={athleteId} />
       <ResultHeroCard result={result} results={query.data.results} />
+      <ResultAwards result={result} />
+      {isOwn && <ActivityTypePicker key={result.id} result={result} />}
       <SectionLabel>Details</SectionLabel>
       <ListGroup>
         <ListRow
           icon="pin"
           title={result.eventShortName}
           subtitle={`Event number ${result.runNumber}`}
-          onPress={() => router.push({ pathname: '/events/[id]', params: { id: result.eventId } })}
+          onPress={() => openEvent(result.eventId)}
         />
         <ListRow icon="calendar" title="Date" value={formatDate(result.runDate, 'medium')} />
         <ListRow icon="user" title="Age category" value={result.ageCategory ?? MISSING_VALUE} />
@@ -55,13 +62,9 @@ function ResultDetail({ athleteId, resultId }: ResultDetailScreenProps) {
 
 export function ResultDetailScreen({ athleteId, resultId }: ResultDetailScreenProps) {
   const isOwn = useLinkedAthleteId() === athleteId;
-  const { data: athlete } = useAthlete(athleteId);
+  const athleteName = useAthleteName(athleteId);
   return (
-    <ScrollScreen
-      hasBackButton
-      title="Result"
-      overline={athlete && !isOwn ? formatAthleteName(athlete) : undefined}
-    >
+    <ScrollScreen hasBackButton title="Result" overline={isOwn ? undefined : athleteName}>
       <ResultDetail athleteId={athleteId} resultId={resultId} />
     </ScrollScreen>
   );

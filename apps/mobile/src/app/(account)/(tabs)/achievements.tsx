@@ -1,1 +1,8 @@
-export { AchievementsScreen as default } from '@/features/achievements/AchievementsScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { parseAchievementView } from '@/features/achievements/achievement-routes';
+import { AchievementsScreen } from '@/features/achievements/AchievementsScreen';
+
+export default function AchievementsRoute() {
+  return <AchievementsScreen view={parseAchievementView(useLocalSearchParams().view)} />;
+}

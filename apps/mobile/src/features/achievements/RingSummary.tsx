@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressRing, Text } from '@/components';
+import { spacing } from '@/theme';
+
+interface RingSummaryProps {
+  fraction: number;
+  /** Shown inside the ring. */
+  value: string;
+  overline?: string;
+  title: string;
+  subtitle: string;
+  trailing?: ReactNode;
+}
+
+/** The ring and text that head a challenge or a milestone card. */
+export function RingSummary({ fraction, value, overline, title, subtitle, trailing }: RingSummaryProps) {
+  return (
+    <View style={styles.summary}>
+      <ProgressRing fraction={fraction} size={76}>
+        <Text variant={value.length > 3 ? 'heading' : 'figure'} maxFontSizeMultiplier={1.2}>
+          {value}
+        </Text>
+      </ProgressRing>
+      <View style={styles.text}>
+        {overline ? <Text variant="label">{overline}</Text> : null}
+        <Text variant="heading">{title}</Text>
+        <Text variant="secondary">{subtitle}</Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: spacing.xxs },
+});

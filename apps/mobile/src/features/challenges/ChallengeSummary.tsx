@@ -1,0 +1,44 @@
+import { formatDate, type Result } from '@saturday-five/shared';
+
+import { Card, IconDisc } from '@/components';
+import { RingSummary } from '@/features/achievements/RingSummary';
+
+interface ChallengeSummaryProps {
+  name: string;
+  filledCount: number;
+  totalCount: number;
+  /** The count in the challenge's own words, such as "17 of 25 letters". */
+  countText: string;
+  /** Shown until the challenge is complete. */
+  hint: string;
+  /** The result that filled the newest cell. */
+  newestResult: Result | undefined;
+}
+
+export function ChallengeSummary({
+  name,
+  filledCount,
+  totalCount,
+  countText,
+  hint,
+  newestResult,
+}: ChallengeSummaryProps) {
+  const percentage = `${Math.round((100 * filledCount) / totalCount)}%`;
+  const finalResult = filledCount === totalCount ? newestResult : undefined;
+  const overline = finalResult && `${name} complete`;
+  const subtitle = finalResult
+    ? `Finished on ${formatDate(finalResult.runDate, 'medium')} at ${finalResult.eventShortName}`
+    : hint;
+  return (
+    <Card tone="accent" label={`${overline ?? name}: ${countText}, ${percentage}. ${subtitle}`}>
+      <RingSummary
+        fraction={filledCount / totalCount}
+        value={percentage}
+        overline={overline}
+        title={countText}
+        subtitle={subtitle}
+        trailing={finalResult && <IconDisc icon="trophy" tone="accent" />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { formatInteger, type MilestoneProgress } from '@saturday-five/shared';
+import { View } from 'react-native';
+
+import { Card } from '@/components';
+import { RingSummary } from '@/features/achievements/RingSummary';
+import { useToday } from '@/runtime';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { MedalRow } from './MedalRow';
+import {
+  ALL_MILESTONES_REACHED,
+  CATEGORY_TEXT,
+  describeOutlook,
+  formatCategoryCount,
+} from './milestone-text';
+
+export function MilestoneCard({ progress }: { progress: MilestoneProgress }) {
+  const styles = useStyles();
+  const { category, count, nextThreshold } = progress;
+  const outlook = describeOutlook(progress, useToday());
+  const target =
+    nextThreshold === null ? ALL_MILESTONES_REACHED : `Next target ${formatInteger(nextThreshold)}`;
+  const remainder = nextThreshold !== null && count > 0 && `${formatInteger(nextThreshold - count)} to go`;
+
+  return (
+    <Card tone={nextThreshold === null ? 'accent' : 'neutral'} style={styles.card}>
+      <View
+        accessible
+        aria-label={[formatCategoryCount(category, count), target, remainder, outlook]
+          .filter(Boolean)
+          .join('. ')}
+      >
+        <RingSummary
+          fraction={nextThreshold === null ? 1 : count / nextThreshold}
+          value={formatInteger(count)}
+          overline={[CATEGORY_TEXT[category].title, remainder].filter(Boolean).join(' · ')}
+          title={target}
+          subtitle={outlook}
+        />
+      </View>
+      <View style={styles.divider} />
+      <MedalRow progress={progress} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: spacing.md },
+  divider: { height: 1, backgroundColor: colors.border },
+}));
