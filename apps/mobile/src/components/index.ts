@@ -32,6 +32,7 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './StaleBanner';
 export * from './Statistic';
+export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './ToastHost';

@@ -1,13 +1,34 @@
+import { isHistoryOutdated } from '@saturday-five/shared';
 import { useQuery } from '@tanstack/react-query';
 
-import { useRuntime } from '@/runtime';
+import { useRuntime, type Runtime } from '@/runtime';
 
-export function useAthlete(athleteId: string) {
-  return useQuery(useRuntime().queries.athlete(athleteId));
+function findCachedFollow({ queries, queryClient }: Runtime, athleteId: string) {
+  const list = queryClient.getQueryData(queries.follows().queryKey);
+  return list?.follows.find((follow) => follow.athleteId === athleteId);
 }
 
+/** A friend's details start from the follow list, so they are there offline without a request of their own. */
+export function useAthlete(athleteId: string) {
+  const runtime = useRuntime();
+  const { queries, queryClient } = runtime;
+  return useQuery({
+    ...queries.athlete(athleteId),
+    initialData: () => findCachedFollow(runtime, athleteId)?.athlete,
+    initialDataUpdatedAt: () => queryClient.getQueryState(queries.follows().queryKey)?.dataUpdatedAt,
+  });
+}
+
+/** A friend's history is stale at any age once the follow list shows a newer one. */
 export function useResults(athleteId: string) {
-  return useQuery(useRuntime().queries.results(athleteId));
+  const runtime = useRuntime();
+  const options = runtime.queries.results(athleteId);
+  const follow = findCachedFollow(runtime, athleteId);
+  return useQuery({
+    ...options,
+    staleTime: ({ state }) =>
+      follow && state.data && isHistoryOutdated(state.data, follow) ? 0 : (options.staleTime as number),
+  });
 }
 
 export function useMilestones() {

@@ -1,28 +1,20 @@
-import { PERSISTED_QUERY_SCHEMAS } from '@saturday-five/shared';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/react-query-persist-client';
+import identity from 'lodash/identity';
 
-import type { KeyValueStorage } from '@/services';
-
-function getSchema({ queryKey }: Pick<Query, 'queryKey'>) {
-  return PERSISTED_QUERY_SCHEMAS[String(queryKey[0])];
-}
-
-/** Throws on a damaged row, which makes the persister discard it and fetch instead. */
-function deserializeQuery(json: string): PersistedQuery {
-  const query: PersistedQuery = JSON.parse(json);
-  return { ...query, state: { ...query.state, data: getSchema(query)?.parse(query.state.data) } };
-}
+import { getQuerySchema, QUERY_ROW_PREFIX } from './query-rows';
+import type { QueryStorage } from './query-storage';
 
 /** Each query is its own storage row, read when a screen first needs it. */
-export function createQueryClient(accountStorage: KeyValueStorage): QueryClient {
-  const persister = experimental_createQueryPersister({
-    storage: accountStorage,
-    prefix: 'query.v1',
+export function createQueryClient(queryStorage: QueryStorage): QueryClient {
+  const persister = experimental_createQueryPersister<PersistedQuery>({
+    storage: queryStorage,
+    serialize: identity,
+    deserialize: identity,
+    prefix: QUERY_ROW_PREFIX,
     // The app is opened weekly, and old data is better than none when offline.
     maxAge: Infinity,
-    filters: { predicate: (query) => getSchema(query) !== undefined },
-    deserialize: deserializeQuery,
+    filters: { predicate: ({ queryKey }) => getQuerySchema(queryKey) !== undefined },
   });
 
   const queryClient = new QueryClient({
@@ -41,7 +33,7 @@ export function createQueryClient(accountStorage: KeyValueStorage): QueryClient 
   // The persister stores fetched data only; this adds data written with setQueryData.
   queryClient.getQueryCache().subscribe((event) => {
     const isManualUpdate = event.type === 'updated' && event.action.type === 'success' && event.action.manual;
-    if (isManualUpdate && getSchema(event.query)) void persister.persistQuery(event.query);
+    if (isManualUpdate && getQuerySchema(event.query.queryKey)) void persister.persistQuery(event.query);
   });
 
   return queryClient;

@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 
 import { createAccountStorage } from './account-storage';
 import { createQueryClient } from './query-client';
+import { createQueryStorage } from './query-storage';
 import { loadSessionStore } from './session-store';
 import { loadSettingsStore } from './settings-store';
 import { createToastStore } from './toast-store';
@@ -18,18 +19,14 @@ export async function loadRuntime(services: Services) {
     loadSettingsStore(services.storage),
   ]);
 
-  function expireToken(rejectedToken: string) {
-    const currentSession = session.getSession();
-    if (currentSession?.token === rejectedToken) void session.saveSession({ ...currentSession, token: null });
-  }
-
   const api = createApiClient({
     ...services.api,
     getToken: () => session.getSession()?.token ?? null,
-    onUnauthorized: expireToken,
-    onRequestFailed: () => {},
+    onUnauthorized: (token) => void session.expireToken(token),
+    onRequestFailed: services.crashReporter.recordFailedRequest,
   });
   const accountStorage = createAccountStorage(services.storage, () => session.getSession()?.userId);
+  const queryStorage = createQueryStorage(accountStorage, () => session.getSession()?.athleteId);
 
   return {
     services,
@@ -38,7 +35,8 @@ export async function loadRuntime(services: Services) {
     api,
     accountStorage,
     queries: createQueries(api),
-    queryClient: createQueryClient(accountStorage),
+    queryStorage,
+    queryClient: createQueryClient(queryStorage),
     toasts: createToastStore(),
   };
 }

@@ -1,6 +1,8 @@
 import { formatAthleteName, formatCount } from '@saturday-five/shared';
 import { useQuery } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
 
+import { isPendingFollow, useFollowQueue } from '@/features/friends/follow-queue';
 import { useRuntime, useSession } from '@/runtime';
 
 export interface BarcodeOwner {
@@ -23,6 +25,7 @@ export function useBarcodeOwners(athleteId: string): [BarcodeOwner, ...BarcodeOw
   const athlete = useQuery({ ...queries.athlete(athleteId), enabled: isLinked }).data;
   const results = useQuery({ ...queries.results(athleteId), enabled: isLinked }).data?.results ?? [];
   const follows = useQuery({ ...queries.follows(), enabled: isLinked }).data?.follows ?? [];
+  const queue = useFollowQueue();
   if (!isLinked) return [{ athleteId, name: athleteId, shortName: 'Me' }];
 
   const homeEventName = results.find(({ eventId }) => eventId === athlete?.homeEventId)?.eventShortName;
@@ -34,6 +37,13 @@ export function useBarcodeOwners(athleteId: string): [BarcodeOwner, ...BarcodeOw
       shortName: follow.nickname ?? (follow.athlete.firstName || follow.athleteId),
       detail: describeOwner(follow.runCount + follow.juniorRunCount),
     }));
+  // A child added at the start line, with no signal, needs a barcode at the finish.
+  const queuedFamily = queue
+    .filter((entry) => entry.request.isFamily && isPendingFollow(entry))
+    .map(({ request }) => {
+      const name = request.nickname ?? request.athleteId;
+      return { athleteId: request.athleteId, name, shortName: name };
+    });
   return [
     {
       athleteId,
@@ -41,6 +51,6 @@ export function useBarcodeOwners(athleteId: string): [BarcodeOwner, ...BarcodeOw
       shortName: 'Me',
       detail: describeOwner(results.length, homeEventName),
     },
-    ...family,
+    ...uniqBy([...family, ...queuedFamily], 'athleteId'),
   ];
 }

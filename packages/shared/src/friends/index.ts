@@ -1,0 +1,3 @@
+export * from './friend-list';
+export * from './history-summary';
+export * from './packed-history';
