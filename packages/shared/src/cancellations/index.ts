@@ -1,1 +1,3 @@
-export {};
+export * from './alternatives';
+export * from './groups';
+export * from './window';

@@ -1,1 +1,6 @@
+export * from './camera';
+export * from './cluster-index';
 export * from './distance';
+export * from './event-status';
+export * from './markers';
+export * from './projection';

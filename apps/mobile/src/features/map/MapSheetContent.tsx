@@ -1,0 +1,78 @@
+import { computeDistanceKm, getEventStatus } from '@saturday-five/shared';
+
+import { Banner, Button, Skeleton, StaleBanner } from '@/components';
+import { describeError, useAthlete, useEvents } from '@/data';
+import { LocationBanner } from '@/features/location/LocationBanner';
+import type { DeviceLocation } from '@/features/location/use-device-location';
+import { useLinkedAthleteId } from '@/runtime';
+
+import { NearestList } from './NearestList';
+import { SelectedEventCard } from './SelectedEventCard';
+import type { EventMap } from './use-event-map';
+
+/** The resting sheet is too short for a full-size empty state, so each state is a banner with its action. */
+export function MapSheetContent({ map, location }: { map: EventMap; location: DeviceLocation }) {
+  const query = useEvents();
+  const isJuniorAthlete = useAthlete(useLinkedAthleteId()).data?.isJunior ?? false;
+  const { position } = location;
+
+  if (query.isPending) return <Skeleton heights={[56, 56, 56, 56]} />;
+  if (!query.data?.events.length) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          icon="warning"
+          title={query.error ? 'Couldn’t load events' : 'No events yet'}
+          message={
+            query.error ? describeError(query.error) : 'Our server is still getting the list of events.'
+          }
+        />
+        <Button label="Retry" icon="refresh" isLoading={query.isFetching} onPress={query.refetch} />
+      </>
+    );
+  }
+  if (map.events.length === 0) {
+    return (
+      <>
+        <Banner
+          tone="neutral"
+          icon="filter"
+          title="No events match"
+          message="Nothing fits all of those filters."
+        />
+        <Button label="Clear filters" onPress={() => map.setFilters([])} />
+      </>
+    );
+  }
+
+  function requestLocation() {
+    map.releaseControl();
+    return location.requestLocation();
+  }
+
+  return (
+    <>
+      {map.selectedEvents.map((event) => (
+        <SelectedEventCard
+          key={event.id}
+          event={event}
+          status={getEventStatus(event, map.context)}
+          distanceKm={position && computeDistanceKm(position, event)}
+          onClose={map.clearSelection}
+        />
+      ))}
+      <LocationBanner location={{ ...location, requestLocation }} />
+      <StaleBanner query={query} title="Events may be out of date" />
+      <NearestList
+        events={map.events}
+        origin={position ?? map.homeEvent ?? map.camera}
+        showsDistances={position !== null}
+        context={map.context}
+        selectedEventId={map.selectedEventId}
+        prefersJunior={map.homeEvent?.isJunior ?? isJuniorAthlete}
+        onSelect={map.pressEvent}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture';
+import {
+  expect,
+  failRequests,
+  getButton,
+  linkAthlete,
+  openTab,
+  setPermission,
+  stallRequests,
+  test,
+} from '../support/fixtures';
+
+async function openMap(page: Page, athleteId = 'A500') {
+  await linkAthlete(page, athleteId);
+  await openTab(page, 'Map');
+}
+
+const getFirstRow = (page: Page) => page.getByTestId('event-row').first();
+
+test('Map with a position', async ({ page }) => {
+  await setPermission(page, 'location', 'granted');
+  await openMap(page);
+  await expect(getFirstRow(page)).toContainText('km');
+  await captureScreen(page, 'map');
+
+  await getButton(page, /^Nearest\./).click();
+  await captureScreen(page, 'map-expanded');
+
+  await page.getByRole('checkbox', { name: 'New letter' }).click();
+  await getFirstRow(page).click();
+  await captureScreen(page, 'map-selected');
+});
+
+test('Map before the permission, and zoomed out', async ({ page }) => {
+  await openMap(page);
+  await expect(getButton(page, /^Use my location/)).toBeVisible();
+  await captureScreen(page, 'map-location-prompt');
+
+  await getButton(page, /^Pin: Bushy Park/).click();
+  await captureScreen(page, 'map-cancelled');
+
+  await getButton(page, 'Clear selection').click();
+  await page.mouse.move(100, 200);
+  await page.mouse.wheel(0, 4000);
+  await captureScreen(page, 'map-clusters');
+});
+
+test('Map with location denied and no home event, offline', async ({ page, context }) => {
+  await setPermission(page, 'location', 'denied');
+  await openMap(page, 'A200');
+  await expect(getFirstRow(page)).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'map-denied');
+});
+
+for (const [name, position] of [
+  ['services-off', 'off'],
+  ['locating', 'none'],
+] as const) {
+  test(`Map without a position: ${name}`, async ({ page }) => {
+    await setPermission(page, 'location', 'granted');
+    await page.addInitScript((value) => localStorage.setItem('preview.position', value), position);
+    await openMap(page, 'A700');
+    await expect(getFirstRow(page)).toBeVisible();
+    await captureScreen(page, `map-${name}`);
+  });
+}
+
+test('Map while loading', async ({ page }) => {
+  await stallRequests(page, '/events');
+  await openMap(page);
+  await captureScreen(page, 'map-loading');
+});
+
+test('Map after an error', async ({ page }) => {
+  await failRequests(page, '/{events,cancellations}', 503, 'service_unavailable');
+  await openMap(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'map-error');
+});
