@@ -27,6 +27,8 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
+    // Metro uses this entry too. In the CommonJS build, worklets capture the whole react-native module.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
     // expo-router's test library installs this mock, which breaks the bottom sheet.
     '^react-native-reanimated/mock$': '<rootDir>/test/actual-reanimated.ts',
   },
