@@ -96,6 +96,8 @@ func TestRecoveryResponseDoesNotWaitForTheMail(t *testing.T) {
 
 	response.RequireStatus(http.StatusAccepted)
 	assertEqual(t, address, received.waitForMail().recipient)
+	server.Stop()
+	assertEqual(t, false, strings.Contains(server.GetLog(), "recovery mail failed")) // A blocking send would have timed out.
 }
 
 func TestMailIsLimitedPerAddressWhetherOrNotItIsKnown(t *testing.T) {
