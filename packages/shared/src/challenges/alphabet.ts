@@ -20,10 +20,15 @@ export interface AlphabetProgress {
 
 type ItemsByLetter<Item> = Partial<Record<string, Item[]>>;
 
-function groupByLetter<Item>(items: readonly Item[], getName: (item: Item) => string): ItemsByLetter<Item> {
+function groupByLetter<Key extends string, Item extends Record<Key, string>>(
+  items: readonly Item[],
+  nameKey: Key,
+): ItemsByLetter<Item> {
   const itemsByLetter: ItemsByLetter<Item> = {};
-  for (const item of items) {
-    const letter = getEventLetter(getName(item));
+  // An indexed loop without a callback, because an interpreter pays for each iterator step and call.
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index]!;
+    const letter = getEventLetter(item[nameKey]);
     if (letter) (itemsByLetter[letter] ??= []).push(item);
   }
   return itemsByLetter;
@@ -33,7 +38,7 @@ const catalogueIndexes = new WeakMap<readonly Event[], ItemsByLetter<Event>>();
 
 /** Cached per catalogue array, which the query cache keeps stable and nothing mutates. */
 export function groupEventsByLetter(events: readonly Event[]): ItemsByLetter<Event> {
-  const eventsByLetter = catalogueIndexes.get(events) ?? groupByLetter(events, (event) => event.shortName);
+  const eventsByLetter = catalogueIndexes.get(events) ?? groupByLetter(events, 'shortName');
   catalogueIndexes.set(events, eventsByLetter);
   return eventsByLetter;
 }
@@ -43,7 +48,7 @@ export function computeAlphabetProgress(
   results: readonly Result[],
   events: readonly Event[],
 ): AlphabetProgress {
-  const resultsByLetter = groupByLetter(sortOldestFirst(results), (result) => result.eventShortName);
+  const resultsByLetter = groupByLetter(sortOldestFirst(results), 'eventShortName');
   const eventsByLetter = groupEventsByLetter(events);
   const cells = LETTERS.map((letter) => ({
     letter,

@@ -12,8 +12,11 @@ export function compareResultsByDate(left: DatedResult, right: DatedResult): num
 export function sortOldestFirst<T extends DatedResult>(results: readonly T[]): T[] {
   const sorted = [...results].reverse();
   // Hermes' sort is not adaptive, and the API's newest-first order needs only the reversal.
-  const isSorted = sorted.every(
-    (result, index) => index === 0 || compareResultsByDate(sorted[index - 1]!, result) <= 0,
-  );
-  return isSorted ? sorted : sorted.sort(compareResultsByDate);
+  for (let index = 1; index < sorted.length; index++) {
+    const previous = sorted[index - 1]!;
+    const current = sorted[index]!;
+    if (previous.runDate < current.runDate) continue;
+    if (compareResultsByDate(previous, current) > 0) return sorted.sort(compareResultsByDate);
+  }
+  return sorted;
 }

@@ -1,4 +1,5 @@
 import type { Athlete, Cancellation, Event, Follow, Result } from '../api';
+import { addDays } from '../format';
 
 export * from './catalogue';
 
@@ -36,6 +37,19 @@ export function buildResult(overrides: Partial<Result> = {}): Result {
     activityType: 'run',
     ...overrides,
   };
+}
+
+/** One result a week, oldest first, ending on `lastDate`. Pass a count, or each result's time or fields. */
+export function buildWeeklyResults(
+  countOrFields: number | (number | Partial<Result>)[],
+  lastDate = '2027-01-09',
+): Result[] {
+  const fields = Array.isArray(countOrFields)
+    ? countOrFields.map((entry) => (typeof entry === 'number' ? { timeSeconds: entry } : entry))
+    : Array<Partial<Result>>(countOrFields).fill({});
+  return fields.map((overrides, index) =>
+    buildResult({ runDate: addDays(lastDate, -7 * (fields.length - 1 - index)), ...overrides }),
+  );
 }
 
 export function buildEvent(overrides: Partial<Event> = {}): Event {

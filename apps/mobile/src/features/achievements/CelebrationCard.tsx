@@ -1,4 +1,5 @@
-import { getAwardKey, type Award } from '@saturday-five/shared';
+import type { Award } from '@saturday-five/shared';
+import uniq from 'lodash/uniq';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut, ZoomIn } from 'react-native-reanimated';
@@ -7,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip, IconButton, PressableScale, TAB_BAR_CLEARANCE, Text } from '@/components';
 import { openResult } from '@/features/results/result-routes';
 import { useServices } from '@/runtime';
-import { createThemedStyles, motion, radius, shadows, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, motion, radius, shadows, spacing } from '@/theme';
 
 import { openAchievements } from './achievement-routes';
 import { describeAward } from './award-text';
@@ -26,12 +27,12 @@ export function CelebrationCard({ awards, onClose }: CelebrationCardProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
-  const [mainAward, ...otherAwards] = awards;
+  const [mainAward] = awards;
   const { title, detail } = describeAward(mainAward);
-  const hiddenCount = otherAwards.length - MAX_CHIP_COUNT;
-  const label = ['Well done', title, detail, ...otherAwards.map((award) => describeAward(award).title)].join(
-    '. ',
-  );
+  // Several weeks of results can hold more than one PB.
+  const otherTitles = uniq(awards.map((award) => describeAward(award).title)).slice(1);
+  const hiddenCount = otherTitles.length - MAX_CHIP_COUNT;
+  const label = ['Well done', title, detail, ...otherTitles].join('. ');
 
   useEffect(() => {
     haptics.signalSuccess();
@@ -62,13 +63,13 @@ export function CelebrationCard({ awards, onClose }: CelebrationCardProps) {
                 Well done
               </Text>
               <Text variant="statistic">{title}</Text>
+              <Text variant="secondary">{detail}</Text>
             </View>
           </View>
-          <Text color="textSecondary">{detail}</Text>
-          {otherAwards.length > 0 && (
+          {otherTitles.length > 0 && (
             <View style={styles.chips}>
-              {otherAwards.slice(0, MAX_CHIP_COUNT).map((award) => (
-                <Chip key={getAwardKey(award)} icon="check" label={describeAward(award).title} />
+              {otherTitles.slice(0, MAX_CHIP_COUNT).map((otherTitle) => (
+                <Chip key={otherTitle} icon="check" label={otherTitle} />
               ))}
               {hiddenCount > 0 && <Chip tone="neutral" label={`${hiddenCount} more`} />}
             </View>
@@ -91,8 +92,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentTint,
     boxShadow: shadows.raised,
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: 44 },
+  content: { gap: spacing.md, padding: spacing.lg },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   close: { position: 'absolute', top: spacing.md, right: spacing.md },

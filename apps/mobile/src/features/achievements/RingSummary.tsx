@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing, Text } from '@/components';
-import { spacing } from '@/theme';
+import { spacing, type TextVariant } from '@/theme';
 
 interface RingSummaryProps {
   fraction: number;
@@ -14,12 +14,17 @@ interface RingSummaryProps {
   trailing?: ReactNode;
 }
 
+function getValueVariant({ length }: string): TextVariant {
+  if (length <= 2) return 'statistic';
+  return length === 3 ? 'figure' : 'heading';
+}
+
 /** The ring and text that head a challenge or a milestone card. */
 export function RingSummary({ fraction, value, overline, title, subtitle, trailing }: RingSummaryProps) {
   return (
     <View style={styles.summary}>
       <ProgressRing fraction={fraction} size={76}>
-        <Text variant={value.length > 3 ? 'heading' : 'figure'} maxFontSizeMultiplier={1.2}>
+        <Text variant={getValueVariant(value)} maxFontSizeMultiplier={1.2}>
           {value}
         </Text>
       </ProgressRing>

@@ -2,7 +2,6 @@ import {
   BINGO_CELL_COUNT,
   formatCount,
   formatDuration,
-  formatTimeDifference,
   padTwoDigits,
   type Award,
 } from '@saturday-five/shared';
@@ -25,7 +24,7 @@ export function describeAward(award: Award): { title: string; detail: string } {
       }
       return {
         title: result.isJunior ? 'New junior PB' : 'New PB',
-        detail: `${time} beat the old best by ${formatTimeDifference(improvementSeconds)}`,
+        detail: `Down from ${formatDuration(result.timeSeconds + improvementSeconds)} to ${time}`,
       };
     }
     case 'letter':
@@ -35,7 +34,7 @@ export function describeAward(award: Award): { title: string; detail: string } {
       };
     case 'second':
       return {
-        title: `Second ${padTwoDigits(award.second)}`,
+        title: `Bingo second ${padTwoDigits(award.second)}`,
         detail:
           award.filledCount === BINGO_CELL_COUNT
             ? 'Completed Stopwatch Bingo'

@@ -24,6 +24,7 @@ export const CHALLENGE_SKELETON_HEIGHTS = [110, 82, 82, 82, 82];
 
 const RULE =
   'Finish an event that starts with each letter. “The” and accents are ignored, and a letter with no event isn’t needed.';
+const NO_BREAK_SPACE = '\u00A0';
 const SUGGESTION_COUNT = 5;
 /** In points at the default text size. Below it, a fourth column would cut off the dates. */
 const FOUR_COLUMN_MIN_WIDTH = 370;
@@ -45,7 +46,7 @@ export function AlphabetView({ athleteId, results }: { athleteId: string; result
     letter,
     distanceKm,
     name: event.shortName,
-    distance: formatDistance(distanceKm, distanceUnit),
+    distance: formatDistance(distanceKm, distanceUnit).replace(' ', NO_BREAK_SPACE),
   }));
   const nearest = minBy(nearestEvents, 'distanceKm');
   const newestCell = listFilledCells(cells).at(-1);

@@ -4,7 +4,8 @@ import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, motion, radius } from '@/theme';
 
-const CELL_GAP = 7;
+/** Half the gap between cells. It is part of the touch target, so all 10 Bingo rows fit on one screen. */
+const CELL_MARGIN = 3;
 const HIGHLIGHT_OFFSET = 4;
 
 interface GridCellProps {
@@ -20,24 +21,25 @@ interface GridCellProps {
 /** A plain Pressable, since a grid of 60 animated ones is slow to mount. */
 export function GridCell({ label, state, isHighlighted, onPress, style, children }: GridCellProps) {
   const styles = useStyles();
-  const cellStyle = [styles.cell, styles[state], style];
-  if (!onPress) {
-    return (
-      <View accessible aria-label={label} style={cellStyle}>
-        {children}
-      </View>
-    );
-  }
-  return (
+  const content = (
+    <View style={[styles.cell, styles[state], style]}>
+      {isHighlighted && <View style={styles.highlight} />}
+      {children}
+    </View>
+  );
+  return onPress ? (
     <Pressable
       role="button"
       aria-label={isHighlighted ? `${label}, newest` : label}
       onPress={() => onPress()}
-      style={({ pressed }) => [cellStyle, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      {isHighlighted && <View style={styles.highlight} />}
-      {children}
+      {content}
     </Pressable>
+  ) : (
+    <View accessible aria-label={label} style={styles.target}>
+      {content}
+    </View>
   );
 }
 
@@ -59,10 +61,11 @@ export function ChallengeGrid({ columnCount, children }: { columnCount: number; 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { gap: CELL_GAP },
-  row: { flexDirection: 'row', gap: CELL_GAP },
+  grid: { margin: -CELL_MARGIN },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
-  cell: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: radius.control, borderWidth: 1 },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: CELL_MARGIN },
+  cell: { flexGrow: 1, borderRadius: radius.control, borderWidth: 1 },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   empty: { backgroundColor: colors.background, borderColor: colors.borderStrong, borderStyle: 'dashed' },
   unavailable: { backgroundColor: colors.fill, borderColor: colors.fill },

@@ -8,22 +8,29 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { MedalIcon } from './MedalIcon';
 import { formatCategoryCount } from './milestone-text';
 
-function describeMedal({ category, threshold, isReached, reachedOn }: Medal): string {
-  const state = reachedOn
-    ? `achieved on ${formatDate(reachedOn, 'long')}`
-    : isReached
-      ? 'achieved'
-      : 'not yet';
-  return `${formatCategoryCount(category, threshold)} badge, ${state}`;
+interface MedalItemProps {
+  medal: Medal;
+  /** Set for the next target only. */
+  remainingCount?: number;
 }
 
-function MedalItem({ medal, isNext }: { medal: Medal; isNext: boolean }) {
-  const { threshold, isReached, reachedOn, result } = medal;
-  const date = reachedOn && `${formatDate(reachedOn, 'dayMonth')}\n${getYear(reachedOn)}`;
-  const caption = isReached ? (date ?? 'Done') : isNext && 'Next';
+function describeMedal({ medal: { isReached, reachedOn }, remainingCount }: MedalItemProps) {
+  if (reachedOn) {
+    const caption = `${formatDate(reachedOn, 'dayMonth')}\n${getYear(reachedOn)}`;
+    return { state: 'reached', caption, status: `achieved on ${formatDate(reachedOn, 'long')}` } as const;
+  }
+  if (isReached) return { state: 'reached', caption: 'Done', status: 'achieved' } as const;
+  if (!remainingCount) return { state: 'future', caption: undefined, status: 'not yet' } as const;
+  return { state: 'next', caption: `${remainingCount}\nto go`, status: `${remainingCount} to go` } as const;
+}
+
+function MedalItem(props: MedalItemProps) {
+  const { category, threshold, isReached, result } = props.medal;
+  const { state, caption, status } = describeMedal(props);
+  const label = `${formatCategoryCount(category, threshold)} badge, ${status}`;
   const content = (
     <>
-      <MedalIcon threshold={threshold} state={isReached ? 'reached' : isNext ? 'next' : 'future'} />
+      <MedalIcon threshold={threshold} state={state} />
       {caption && (
         <Text
           variant="caption"
@@ -37,21 +44,25 @@ function MedalItem({ medal, isNext }: { medal: Medal; isNext: boolean }) {
     </>
   );
   return result ? (
-    <PressableScale aria-label={describeMedal(medal)} onPress={() => openResult(result)} style={styles.medal}>
+    <PressableScale aria-label={label} onPress={() => openResult(result)} style={styles.medal}>
       {content}
     </PressableScale>
   ) : (
-    <View accessible aria-label={describeMedal(medal)} style={styles.medal}>
+    <View accessible aria-label={label} style={styles.medal}>
       {content}
     </View>
   );
 }
 
-export function MedalRow({ progress }: { progress: MilestoneProgress }) {
+export function MedalRow({ progress: { medals, count, nextThreshold } }: { progress: MilestoneProgress }) {
   return (
     <View style={styles.row}>
-      {progress.medals.map((medal) => (
-        <MedalItem key={medal.threshold} medal={medal} isNext={medal.threshold === progress.nextThreshold} />
+      {medals.map((medal) => (
+        <MedalItem
+          key={medal.threshold}
+          medal={medal}
+          remainingCount={medal.threshold === nextThreshold ? nextThreshold - count : undefined}
+        />
       ))}
     </View>
   );

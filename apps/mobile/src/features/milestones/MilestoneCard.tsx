@@ -20,20 +20,14 @@ export function MilestoneCard({ progress }: { progress: MilestoneProgress }) {
   const outlook = describeOutlook(progress, useToday());
   const target =
     nextThreshold === null ? ALL_MILESTONES_REACHED : `Next target ${formatInteger(nextThreshold)}`;
-  const remainder = nextThreshold !== null && count > 0 && `${formatInteger(nextThreshold - count)} to go`;
 
   return (
     <Card tone={nextThreshold === null ? 'accent' : 'neutral'} style={styles.card}>
-      <View
-        accessible
-        aria-label={[formatCategoryCount(category, count), target, remainder, outlook]
-          .filter(Boolean)
-          .join('. ')}
-      >
+      <View accessible aria-label={`${formatCategoryCount(category, count)}. ${target}. ${outlook}`}>
         <RingSummary
           fraction={nextThreshold === null ? 1 : count / nextThreshold}
           value={formatInteger(count)}
-          overline={[CATEGORY_TEXT[category].title, remainder].filter(Boolean).join(' · ')}
+          overline={CATEGORY_TEXT[category].title}
           title={target}
           subtitle={outlook}
         />

@@ -20,8 +20,8 @@ interface CategoryText {
 
 export const CATEGORY_TEXT: Record<MilestoneCategory, CategoryText> = {
   run: { title: 'Runs', unit: 'run', icon: 'flag', rule: 'Every 5k finish counts' },
-  walk: { title: 'Walks', unit: 'walk', icon: 'footprints', rule: 'Results marked as a walk count' },
-  jog: { title: 'Jogs', unit: 'jog', icon: 'gauge', rule: 'Results marked as a jog count' },
+  walk: { title: 'Walks', unit: 'walk', icon: 'footprints', rule: 'Counts results marked as a walk' },
+  jog: { title: 'Jogs', unit: 'jog', icon: 'gauge', rule: 'Counts results marked as a jog' },
   volunteer: {
     title: 'Volunteering',
     unit: 'volunteer day',

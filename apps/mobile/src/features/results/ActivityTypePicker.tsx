@@ -69,7 +69,7 @@ export function ActivityTypePicker({ result }: { result: Result }) {
         />
       ) : (
         <Text variant="secondary">
-          Jogs and walks keep their place in your total and earn their own medals, but stay out of your PB and
+          Jogs and walks still add to your total and earn their own medals, but stay out of your PB and
           average.
         </Text>
       )}
