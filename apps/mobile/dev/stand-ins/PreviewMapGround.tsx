@@ -8,14 +8,14 @@ import atlas from 'world-atlas/countries-50m.json';
 import { useTheme } from '@/theme';
 
 const PALETTES = {
-  light: { water: '#C6DFF0', land: '#EEF0E9', border: '#C9CCC2', grid: 'rgba(24, 24, 27, 0.06)' },
+  light: { water: '#C6DFF0', land: '#E9EEE2', border: '#C9CCC2', grid: 'rgba(24, 24, 27, 0.06)' },
   dark: { water: '#0D1822', land: '#212326', border: '#41444A', grid: 'rgba(250, 250, 250, 0.05)' },
 };
 
 const PATH_SIZE = 4096;
 /** The atlas is accurate to a few kilometres, so its coasts fade out before they would misplace a park. */
 const COAST_FADE_ZOOM = 9;
-const MIN_GRID_SPACING = 48;
+const MIN_GRID_SPACING = 28;
 
 type Topology = Parameters<typeof mesh>[0];
 

@@ -1,5 +1,5 @@
 import {
-  computeOffset,
+  computeScreenOffset,
   computeWorldSize,
   projectPosition,
   unprojectPoint,
@@ -76,9 +76,9 @@ export function PreviewMapView({
             Preview map · no streets
           </Text>
           {markers.map(({ key, label, zIndex, content, ...position }) => {
-            const offset = computeOffset(centre, projectPosition(position));
-            const left = screenCentre.x + offset.x * worldSize;
-            const top = screenCentre.y + offset.y * worldSize;
+            const offset = computeScreenOffset(position, camera);
+            const left = screenCentre.x + offset.x;
+            const top = screenCentre.y + offset.y;
             return (
               <Pressable
                 key={key}

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 
 import { findNearestEvents, type Coordinates } from './distance';
-import { computeOffset, computeZoom, projectPosition, unprojectPoint } from './projection';
+import { computeOffset, computeWorldSize, computeZoom, projectPosition, unprojectPoint } from './projection';
 
 /** The centre of the map's uncovered area and its Web Mercator zoom level. */
 export interface Camera extends Coordinates {
@@ -26,7 +26,7 @@ export const LOCAL_ZOOM = 10;
 const MIN_FIT_ZOOM = 2;
 const MAX_AREA_ZOOM = 13;
 const FOCUS_ZOOM = 12;
-const AREA_EVENT_COUNT = 6;
+const AREA_EVENT_COUNT = 10;
 /** Beyond this distance only the single nearest event widens the first view. */
 const AREA_RADIUS_KM = 40;
 /** Keeps a fitted pin clear of the edges. */
@@ -36,6 +36,18 @@ const FIT_MARGIN = 36;
 function computeFitZoom(spanX: number, spanY: number, size: Size): number {
   const getUsableLength = (length: number) => Math.max(length - 2 * FIT_MARGIN, FIT_MARGIN);
   return computeZoom(Math.min(getUsableLength(size.width) / spanX, getUsableLength(size.height) / spanY));
+}
+
+/** The offset of `position` from the centre of `camera`, in screen points. */
+export function computeScreenOffset(position: Coordinates, camera: Camera) {
+  const { x, y } = computeOffset(projectPosition(camera), projectPosition(position));
+  const worldSize = computeWorldSize(camera.zoom);
+  return { x: x * worldSize, y: y * worldSize };
+}
+
+export function isInView(position: Coordinates, camera: Camera, size: Size): boolean {
+  const { x, y } = computeScreenOffset(position, camera);
+  return Math.abs(x) <= size.width / 2 && Math.abs(y) <= size.height / 2;
 }
 
 /** Centres on `centre`, zoomed out far enough to show the events around it. */
@@ -48,6 +60,13 @@ export function fitSurroundings(centre: Coordinates, events: readonly Coordinate
   const spanY = 2 * Math.max(0, ...offsets.map(({ y }) => Math.abs(y)));
   const zoom = clamp(computeFitZoom(spanX, spanY, size), MIN_FIT_ZOOM, MAX_AREA_ZOOM);
   return { lat: centre.lat, lng: centre.lng, zoom };
+}
+
+/** Zooms out when none of the nearest events is in view, so that a filter never leaves an empty map. */
+export function revealNearestEvents(camera: Camera, events: readonly Coordinates[], size: Size): Camera {
+  const nearest = findNearestEvents(events, camera, AREA_EVENT_COUNT);
+  const isViewEmpty = nearest.length > 0 && !nearest.some(({ event }) => isInView(event, camera, size));
+  return isViewEmpty ? fitSurroundings(camera, events, size) : camera;
 }
 
 /** Frames a cluster's events. It always zooms in, also where the uncovered area is too small for them all. */

@@ -57,7 +57,13 @@ export function EventRow({ event, status, distanceKm, isSelected, onPress, style
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xxs },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
   name: { flexShrink: 1 },
   distance: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });

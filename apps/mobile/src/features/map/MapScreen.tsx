@@ -45,7 +45,11 @@ export function MapScreen() {
           onMarkerPress={map.pressMarker}
         />
       </View>
-      <MapFilters filters={map.filters} hasHistory={map.context.history !== null} onChange={map.setFilters} />
+      <MapFilters
+        filters={map.filters}
+        hasHistory={map.context.history !== null}
+        onChange={map.changeFilters}
+      />
       <MapButtons
         sheetTop={sheetTop}
         minSheetTop={restingSheetTop}

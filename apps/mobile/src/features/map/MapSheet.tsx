@@ -106,7 +106,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  header: { minHeight: COLLAPSED_HEIGHT, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  header: {
+    minHeight: COLLAPSED_HEIGHT,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
   grabber: {
     alignSelf: 'center',
     width: 40,

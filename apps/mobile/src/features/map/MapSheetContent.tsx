@@ -2,7 +2,7 @@ import { computeDistanceKm, getEventStatus } from '@saturday-five/shared';
 
 import { Banner, Button, Skeleton, StaleBanner } from '@/components';
 import { describeError, useAthlete, useEvents } from '@/data';
-import { LocationBanner } from '@/features/location/LocationBanner';
+import { LocationPrompt } from '@/features/location/LocationPrompt';
 import type { DeviceLocation } from '@/features/location/use-device-location';
 import { useLinkedAthleteId } from '@/runtime';
 
@@ -41,7 +41,7 @@ export function MapSheetContent({ map, location }: { map: EventMap; location: De
           title="No events match"
           message="Nothing fits all of those filters."
         />
-        <Button label="Clear filters" onPress={() => map.setFilters([])} />
+        <Button label="Clear filters" onPress={() => map.changeFilters([])} />
       </>
     );
   }
@@ -62,7 +62,7 @@ export function MapSheetContent({ map, location }: { map: EventMap; location: De
           onClose={map.clearSelection}
         />
       ))}
-      <LocationBanner location={{ ...location, requestLocation }} />
+      <LocationPrompt location={{ ...location, requestLocation }} />
       <StaleBanner query={query} title="Events may be out of date" />
       <NearestList
         events={map.events}

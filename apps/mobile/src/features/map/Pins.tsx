@@ -9,8 +9,8 @@ const PIN_STYLES: Record<PinKind, { fill: ColorName; glyph: ColorName; border: C
     cancelled: { fill: 'danger', glyph: 'onDanger', border: 'onDanger', icon: 'close' },
     home: { fill: 'onAccent', glyph: 'accent', border: 'accent', icon: 'home' },
     visited: { fill: 'accent', glyph: 'onAccent', border: 'onDanger', icon: 'check' },
-    newLetter: { fill: 'card', glyph: 'text', border: 'accentLine', icon: 'letter' },
-    plain: { fill: 'card', glyph: 'text', border: 'borderStrong', icon: 'flag' },
+    newLetter: { fill: 'onHero', glyph: 'onAccent', border: 'accentLine', icon: 'letter' },
+    plain: { fill: 'onHero', glyph: 'onAccent', border: 'onHeroSecondary', icon: 'flag' },
   };
 
 export interface EventPinProps {
@@ -66,7 +66,7 @@ export function ClusterPin({
       <View style={[styles.pin, styles.cluster, eventCount >= 100 && styles.largeCluster]}>
         <Text
           variant={eventCount >= 100 ? 'caption' : 'secondaryStrong'}
-          color="onInverse"
+          color="onHero"
           allowFontScaling={false}
         >
           {eventCount}
@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   pin: { ...centred, width: 32, height: 32, borderWidth: 2, boxShadow: shadows.control },
   selectedPin: { width: 40, height: 40 },
   juniorPin: { borderRadius: 10 },
-  cluster: { backgroundColor: colors.inverse, borderColor: colors.card },
+  cluster: { backgroundColor: colors.hero, borderColor: colors.onHero },
   largeCluster: { width: 39, height: 39 },
   badge: {
     ...centred,

@@ -5,6 +5,7 @@ import {
   fitCluster,
   focusEvent,
   listMarkerEvents,
+  revealNearestEvents,
   type Coordinates,
   type Event,
   type EventFilter,
@@ -59,6 +60,12 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
     [camera, context, homeEventId, index, markerArea, selectedEventId],
   );
 
+  function changeFilters(newFilters: EventFilter[]) {
+    setFilters(newFilters);
+    setSelectedIds([]);
+    setCamera(revealNearestEvents(camera, filterEvents(catalogue, newFilters, history), visibleSize));
+  }
+
   function showEvents(shownEvents: readonly [Event, ...Event[]]) {
     haptics.signalSelection();
     takeControl();
@@ -90,7 +97,7 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
     events,
     homeEvent,
     filters,
-    setFilters,
+    changeFilters,
     sheetPosition,
     setSheetPosition,
     selectedEvents,

@@ -1,3 +1,4 @@
+import { useBottomTabBarHeight } from 'expo-router/js-tabs';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,9 @@ const RESTING_SHEET_FRACTION = 0.43;
 export function useMapLayout() {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [size, setSize] = useState({ width: window.width, height: window.height });
+  const tabBarHeight = useBottomTabBarHeight();
+  // An estimate, so that the first frame already has its camera and markers.
+  const [size, setSize] = useState({ width: window.width, height: window.height - tabBarHeight });
 
   const layout = useMemo(() => {
     // The padding ignores the sheet's movement, because a change of padding makes the map jump.

@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import range from 'lodash/range';
+import { expect, test } from 'vitest';
+
+import { buildEvent, generateCatalogue } from '../testing';
+import { computeScreenOffset, isInView } from './camera';
+import { canSplitCluster, CLUSTER_SPACING, createClusterIndex } from './cluster-index';
+import { listMarkerEvents } from './markers';
+
+const PHONE = { width: 430, height: 1200 };
+const TABLET = { width: 1024, height: 1800 };
+const LONDON = { lat: 51.5, lng: -0.12 };
+
+const catalogue = generateCatalogue();
+const index = createClusterIndex(catalogue);
+
+const anyCamera = fc
+  .tuple(fc.nat(catalogue.length - 1), fc.nat(200))
+  .map(([eventIndex, zoom]) => ({ ...catalogue[eventIndex]!, zoom: zoom / 10 }));
+
+test.each([PHONE, TABLET])('3,045 events give under 150 markers at any zoom in %o', (size) => {
+  const markerCounts = catalogue
+    .slice(0, 20)
+    .flatMap((event) =>
+      range(0, 21, 0.25).map(
+        (zoom) => listMarkerEvents(index, { ...event, zoom }, size, ['1', event.id]).length,
+      ),
+    );
+  expect(Math.max(...markerCounts)).toBeLessThan(150);
+  expect(Math.max(...markerCounts)).toBeGreaterThan(100);
+});
+
+test('each event in view belongs to exactly one marker', () => {
+  fc.assert(
+    fc.property(anyCamera, (camera) => {
+      const markedEvents = listMarkerEvents(index, camera, PHONE, [camera.id]).flat();
+      const markedSet = new Set(markedEvents);
+      expect(markedSet.size).toBe(markedEvents.length);
+      expect(catalogue.filter((event) => isInView(event, camera, PHONE) && !markedSet.has(event))).toEqual(
+        [],
+      );
+    }),
+    { seed: 4, numRuns: 60 },
+  );
+});
+
+test('clusters never overlap', () => {
+  fc.assert(
+    fc.property(anyCamera, (camera) => {
+      const seeds = index.findClusters(camera, PHONE).map(([seed]) => seed);
+      const gaps = seeds.flatMap((seed, seedIndex) =>
+        seeds.slice(seedIndex + 1).map((other) => {
+          const { x, y } = computeScreenOffset(other, { ...seed, zoom: camera.zoom });
+          return Math.hypot(x, y);
+        }),
+      );
+      expect(Math.min(...gaps)).toBeGreaterThan(CLUSTER_SPACING * 0.96);
+    }),
+    { seed: 5, numRuns: 40 },
+  );
+});
+
+test('a pan leaves the clusters that stay in view unchanged', () => {
+  const camera = { ...LONDON, zoom: 12 };
+  const pannedClusters = index.findClusters({ ...camera, lng: -0.1 }, PHONE);
+  const visibleClusters = index.findClusters(camera, PHONE).filter(([seed]) => isInView(seed, camera, PHONE));
+  expect(visibleClusters.length).toBeGreaterThan(5);
+  expect(pannedClusters).toEqual(expect.arrayContaining(visibleClusters));
+});
+
+test.each([179.99, -179.99])('events on both sides of longitude 180 cluster and split from %d', (lng) => {
+  const [west, east] = [
+    { lat: -17, lng: 179.98 },
+    { lat: -17, lng: -179.98 },
+  ];
+  const datelineIndex = createClusterIndex(lng > 0 ? [west, east] : [east, west]);
+  const getClusterSizes = (zoom: number) =>
+    datelineIndex.findClusters({ lat: -17, lng, zoom }, PHONE).map((cluster) => cluster.length);
+  expect(getClusterSizes(6)).toEqual([2]);
+  expect(getClusterSizes(12)).toEqual([1, 1]);
+});
+
+test('an empty catalogue has no cluster', () => {
+  expect(createClusterIndex([]).findClusters({ ...LONDON, zoom: 5 }, PHONE)).toEqual([]);
+});
+
+test('a cluster can be split unless its events share a venue', () => {
+  expect(canSplitCluster([LONDON, { ...LONDON, lat: 51.5002 }])).toBe(false);
+  expect(canSplitCluster([LONDON, { ...LONDON, lat: 51.502 }])).toBe(true);
+});
+
+test('a prominent event leaves its cluster at a local zoom only', () => {
+  const venueIndex = createClusterIndex(['1', '2', '3'].map((id) => buildEvent({ id, ...LONDON })));
+  const listIds = (zoom: number) =>
+    listMarkerEvents(venueIndex, { ...LONDON, zoom }, PHONE, ['1']).map((events) =>
+      events.map(({ id }) => id),
+    );
+  expect(listIds(12)).toEqual([['2', '3'], ['1']]);
+  expect(listIds(6)).toEqual([['1', '2', '3']]);
+});
