@@ -8,5 +8,10 @@ export default function buildConfig({ config }: ConfigContext): Partial<ExpoConf
     );
   }
   const mapOptions = { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY };
-  return { ...config, plugins: [...(config.plugins ?? []), ['react-native-maps', mapOptions]] };
+  // This plugin uploads source maps during a native build, which fails without Sentry credentials.
+  const sentryPlugins = process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : [];
+  return {
+    ...config,
+    plugins: [...(config.plugins ?? []), ['react-native-maps', mapOptions], ...sentryPlugins],
+  };
 }

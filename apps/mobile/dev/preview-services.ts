@@ -2,11 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { ObservedFlag, Services } from '@/services';
 import { appState } from '@/services/device/app-state';
+import { createLiveSocket } from '@/services/device/live-socket';
 
 import { createFakeServer } from './fake-server';
 import { location } from './stand-ins/location';
 import { createMemoryDisplay } from './stand-ins/memory-display';
+import { pageFiles } from './stand-ins/page-files';
 import { PreviewMapView } from './stand-ins/PreviewMapView';
+import { PreviewPageBrowser } from './stand-ins/PreviewPageBrowser';
+import { pushGateway } from './stand-ins/push-gateway';
 import { scanner } from './stand-ins/scanner';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -27,6 +31,7 @@ const doNothing = () => {};
 /** The browser preview's services. Without EXPO_PUBLIC_API_URL it talks to the in-memory server. */
 export const previewServices: Services = {
   api: apiUrl ? { baseUrl: apiUrl } : { baseUrl: '', adapter: createFakeServer().adapter },
+  liveSocket: apiUrl ? createLiveSocket(apiUrl) : { connect: () => doNothing },
   storage: AsyncStorage,
   secureStorage: {
     getItem: (key) => AsyncStorage.getItem(`secure/${key}`),
@@ -45,4 +50,8 @@ export const previewServices: Services = {
   scanner,
   location,
   MapView: PreviewMapView,
+  pushGateway,
+  PageBrowser: PreviewPageBrowser,
+  pageFiles,
+  crashReporter: { reportError: console.error, recordFailedRequest: doNothing },
 };

@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 
 import type { SecureStorage } from '@/services';
 
+import { createSerialRunner } from './serial-runner';
 import { readStoredValue, writeStoredValue, type StoredValue } from './stored-value';
 
 const sessionSchema = z.object({
@@ -28,14 +29,25 @@ export type SessionStore = Awaited<ReturnType<typeof loadSessionStore>>;
 export async function loadSessionStore(secureStorage: SecureStorage) {
   const initialSession = await readStoredValue(secureStorage, STORED_SESSION);
   const store = createStore(() => ({ session: initialSession }));
+  const runSerially = createSerialRunner();
 
   /** Applies `session` only once it is stored, so that a failed write is never shown as a success. */
-  async function saveSession(session: StoredSession | null): Promise<void> {
+  async function writeSession(session: StoredSession | null): Promise<void> {
     await (session
       ? writeStoredValue(secureStorage, STORED_SESSION, session)
       : secureStorage.removeItem(STORED_SESSION.key));
     store.setState({ session });
   }
 
-  return { ...store, saveSession, getSession: () => store.getState().session };
+  return {
+    ...store,
+    getSession: () => store.getState().session,
+    saveSession: (session: StoredSession | null) => runSerially(() => writeSession(session)),
+    /** Waits for earlier writes, so that it cannot bring back a session that is being signed out. */
+    expireToken: (rejectedToken: string) =>
+      runSerially(async () => {
+        const { session } = store.getState();
+        if (session?.token === rejectedToken) await writeSession({ ...session, token: null });
+      }),
+  };
 }

@@ -1,5 +1,9 @@
+export type * from './crash-reporter';
+export type * from './live-socket';
 export type * from './location';
 export type * from './map-view';
+export type * from './pages';
+export type * from './push-gateway';
 export type * from './scanner';
 export type * from './services';
 export type * from './storage';

@@ -3,11 +3,13 @@ import { Stack } from 'expo-router';
 import { CelebrationHost } from '@/features/achievements/CelebrationHost';
 import { FollowQueueWorker } from '@/features/friends/FollowQueueWorker';
 import { LiveUpdates } from '@/features/live/LiveUpdates';
+import { usePushMessages } from '@/features/notifications/use-push-messages';
 import { useSessionUpkeep } from '@/features/session/use-session-upkeep';
 import { LinkedAthleteIdContext, useSession } from '@/runtime';
 
 function AccountStack() {
   useSessionUpkeep();
+  usePushMessages();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

@@ -6,10 +6,11 @@ import { BarcodeCard } from '@/features/barcode/BarcodeCard';
 import { useServices, useSession } from '@/runtime';
 
 /** The error boundary. It shows the barcode, which a runner at the finish needs whatever has failed. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { systemUi } = useServices();
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { crashReporter, systemUi } = useServices();
   const session = useSession();
   useEffect(() => systemUi.hideSplashScreen(), [systemUi]);
+  useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
 
   return (
     <ScrollScreen title="Saturday Five">

@@ -23,6 +23,8 @@ async function clearAccountData({ services, queries, queryClient }: Runtime) {
   const [publicKey] = queries.authMethods().queryKey;
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== publicKey });
   queryClient.getMutationCache().clear();
+  // A background check that survives this finds no session and does nothing.
+  await services.pushGateway.unregister().catch(services.crashReporter.reportError);
 }
 
 async function startSession(runtime: Runtime, { token, userId, athlete, deviceKey }: Session) {

@@ -3,18 +3,26 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../services';
 import { appState } from './app-state';
 import { connectivity } from './connectivity';
+import { startCrashReporter } from './crash-reporter';
 import { DeviceMapView } from './DeviceMapView';
+import { DevicePageBrowser } from './DevicePageBrowser';
 import { display } from './display';
 import { haptics } from './haptics';
 import { links } from './links';
+import { createLiveSocket } from './live-socket';
 import { location } from './location';
+import { pageFiles } from './page-files';
+import { pushGateway } from './push-gateway';
 import { scanner } from './scanner';
 import { secureStorage } from './secure-storage';
 import { systemUi } from './system-ui';
 
+// app.config.ts refuses a release build whose address is missing or not HTTPS.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+
 export const deviceServices: Services = {
-  // app.config.ts refuses a release build whose address is missing or not HTTPS.
-  api: { baseUrl: process.env.EXPO_PUBLIC_API_URL ?? '' },
+  api: { baseUrl: apiUrl },
+  liveSocket: createLiveSocket(apiUrl),
   storage: AsyncStorage,
   secureStorage,
   connectivity,
@@ -26,4 +34,8 @@ export const deviceServices: Services = {
   scanner,
   location,
   MapView: DeviceMapView,
+  pushGateway,
+  PageBrowser: DevicePageBrowser,
+  pageFiles,
+  crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 };
