@@ -16,10 +16,10 @@ const FENCE_INTERQUARTILE_RANGES = 2;
 /** Keeps an ordinary slow day on the chart of a runner whose times barely vary. */
 const MIN_FENCE_FRACTION = 0.12;
 const PADDING_FRACTION = 0.05;
-const MAX_TICK_INTERVAL_COUNT = 5;
+const MAX_TICK_INTERVAL_COUNT = 6;
 
 const AXIS_SCALES: Record<TrendMetric, { minSpan: number; steps: number[] }> = {
-  time: { minSpan: 60, steps: [15, 30, 60, 120, 300, 600, 1200, 1800, 3600] },
+  time: { minSpan: 60, steps: [15, 30, 60, 120, 180, 300, 600, 1200, 1800, 3600] },
   ageGrade: { minSpan: 3, steps: [1, 2, 5, 10, 20, 50] },
 };
 
@@ -37,7 +37,7 @@ function computeFences(values: readonly number[]): Interval {
   return { min: lowerQuartile - margin, max: upperQuartile + margin };
 }
 
-export function isInInterval(value: number, { min, max }: Interval): boolean {
+function isInInterval(value: number, { min, max }: Interval): boolean {
   return value >= min && value <= max;
 }
 

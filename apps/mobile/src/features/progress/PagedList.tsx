@@ -9,13 +9,15 @@ const PAGE_SIZE = 20;
 
 interface PagedListProps<T> {
   title: string;
+  /** A first row that names the columns. */
+  header?: ReactElement;
   items: readonly T[];
   /** Returns a row with a key. */
   renderRow: (item: T) => ReactElement;
 }
 
 /** A titled card of rows for a scrolling screen. It mounts a few rows, and a page more on request. */
-export function PagedList<T>({ title, items, renderRow }: PagedListProps<T>) {
+export function PagedList<T>({ title, header, items, renderRow }: PagedListProps<T>) {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
   if (items.length === 0) return null;
 
@@ -28,6 +30,7 @@ export function PagedList<T>({ title, items, renderRow }: PagedListProps<T>) {
     <>
       <SectionLabel>{title}</SectionLabel>
       <ListGroup>
+        {header}
         {items.slice(0, rowCount).map(renderRow)}
         {hiddenCount > 0 && (
           <PressableRow

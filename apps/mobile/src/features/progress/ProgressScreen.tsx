@@ -1,7 +1,6 @@
-import { formatAthleteName } from '@saturday-five/shared';
-
 import { ScrollScreen } from '@/components';
-import { useAthlete, useResults } from '@/data';
+import { useResults } from '@/data';
+import { useAthleteName } from '@/features/friends/use-athlete-name';
 import { ResultsStaleBanner } from '@/features/results/ResultsStatus';
 import { useLinkedAthleteId } from '@/runtime';
 
@@ -9,12 +8,12 @@ import { ProgressView } from './ProgressView';
 
 export function ProgressScreen({ athleteId }: { athleteId: string }) {
   const isOwn = useLinkedAthleteId() === athleteId;
-  const athlete = useAthlete(athleteId).data;
+  const name = useAthleteName(athleteId);
   return (
     <ScrollScreen
       hasBackButton
       title="Progress"
-      overline={athlete && !isOwn ? formatAthleteName(athlete) : undefined}
+      overline={isOwn ? undefined : name}
       refreshedQueries={[useResults(athleteId)]}
     >
       <ResultsStaleBanner athleteId={athleteId} />

@@ -25,7 +25,7 @@ function ShortHistoryHint({ athleteId, firstResult }: { athleteId: string; first
       title={firstResult ? 'One more run to go' : 'No trend yet'}
       message={
         firstResult
-          ? `${requirement} The time to beat is ${formatDuration(firstResult.timeSeconds)}.`
+          ? `${requirement} The first took ${formatDuration(firstResult.timeSeconds)}.`
           : requirement
       }
     >
@@ -95,15 +95,19 @@ function ProgressCards({ results }: { results: readonly Result[] }) {
         />
       </TrendFilters>
       <ChartOrHint progress={progress} />
-      <TrendTiles
-        selection={selection}
-        range={range}
-        best={progress.best}
-        latestRun={progress.latestRun}
-        resultCount={progress.rangeResultCount}
-      />
-      {statistics && <RangeStatisticsCard selection={selection} range={range} statistics={statistics} />}
-      <YearCountCard results={progress.selectedResults} />
+      {progress.chartableRange && (
+        <>
+          <TrendTiles
+            selection={selection}
+            range={range}
+            best={progress.best}
+            latestRun={progress.latestRun}
+            resultCount={progress.rangeResultCount}
+          />
+          {statistics && <RangeStatisticsCard selection={selection} range={range} statistics={statistics} />}
+          <YearCountCard results={progress.selectedResults} />
+        </>
+      )}
       <RecordLists
         results={progress.selectedResults}
         points={progress.points}

@@ -8,6 +8,7 @@ import { ACTIVITY_LABELS, describeResult } from '@/features/results/result-text'
 import { useToday } from '@/runtime';
 import { spacing } from '@/theme';
 
+import { findSelectedIndex } from './chart/chart-layout';
 import { ChartLegend } from './chart/ChartLegend';
 import { InteractiveChart } from './chart/InteractiveChart';
 import type { TrendChartModel } from './trend-chart-model';
@@ -32,23 +33,30 @@ function Readout({ point, model, description }: ReadoutProps) {
       onPress={() => openResult(result)}
       style={styles.readout}
     >
-      <View style={styles.readoutText}>
-        <Text variant="label" numberOfLines={1}>
-          {formatRecentDate(result.runDate, today)} · {result.eventShortName}
-        </Text>
-        <View style={styles.figures}>
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text variant="label" numberOfLines={1} style={styles.fill}>
+            {formatRecentDate(result.runDate, today)} · {result.eventShortName}
+          </Text>
+          <Icon name="forward" size={16} color="textSecondary" />
+        </View>
+        <View style={styles.line}>
           <Text variant="readout">{formatValue(value)}</Text>
           {point === model.best && <Chip label={model.bestLabels.short} icon="personalBest" />}
           {average === null ? (
             <Chip label={ACTIVITY_LABELS[result.activityType]} tone="neutral" icon="footprints" />
           ) : (
-            <Text variant="secondary" numberOfLines={1} style={styles.average}>
-              Avg {formatValue(average)}
-            </Text>
+            <View style={styles.average}>
+              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                Avg of {point.windowSize}
+              </Text>
+              <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {formatValue(average)}
+              </Text>
+            </View>
           )}
         </View>
       </View>
-      <Icon name="forward" size={18} color="textSecondary" />
     </PressableRow>
   );
 }
@@ -56,9 +64,7 @@ function Readout({ point, model, description }: ReadoutProps) {
 export function TrendChartCard({ model }: { model: TrendChartModel }) {
   const { points } = model;
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  // The latest result stands in when the selected one is not in the range.
-  const matchIndex = points.findIndex(({ result }) => result.id === selectedId);
-  const selectedIndex = matchIndex === -1 ? points.length - 1 : matchIndex;
+  const selectedIndex = findSelectedIndex(points, ({ result }) => result.id === selectedId);
   const point = points[selectedIndex]!;
   const { formatSpokenValue } = METRIC_TEXT[model.metric];
   const description =
@@ -73,7 +79,9 @@ export function TrendChartCard({ model }: { model: TrendChartModel }) {
         dayNumbers={model.dayNumbers}
         selectedIndex={selectedIndex}
         onSelect={(index) => setSelectedId(points[index]!.result.id)}
-        cursorDots={[{ value: point.value, color: point === model.best ? 'accent' : 'card' }]}
+        cursorDots={[
+          { dayNumber: point.dayNumber, value: point.value, color: point === model.best ? 'accent' : 'card' },
+        ]}
         summary={model.summary}
         selectionDescription={description}
         renderSeries={(layout) => <TrendSeries layout={layout} model={model} />}
@@ -85,8 +93,8 @@ export function TrendChartCard({ model }: { model: TrendChartModel }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  readout: { paddingVertical: 0, gap: spacing.xs },
-  readoutText: { flex: 1 },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  average: { flexShrink: 1 },
+  readout: { paddingVertical: 0 },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  average: { flex: 1, alignItems: 'flex-end' },
 });

@@ -8,6 +8,30 @@ import { spacing } from '@/theme';
 import { RANGE_TEXT, SERIES_LABELS } from './trend-text';
 
 const RANGE_OPTIONS = TREND_RANGES.map((value) => ({ value, label: RANGE_TEXT[value].label }));
+const METRICS = ['time', 'ageGrade'] as const;
+const METRIC_LABELS = { time: 'Time', ageGrade: 'Age grade' };
+
+interface ChipGroupProps<T extends string> {
+  values: readonly T[];
+  labels: Record<T, string>;
+  value: T;
+  onChange: (value: T) => void;
+}
+
+function ChipGroup<T extends string>({ values, labels, value, onChange }: ChipGroupProps<T>) {
+  return (
+    <View style={styles.group}>
+      {values.map((option) => (
+        <FilterChip
+          key={option}
+          label={labels[option]}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+}
 
 interface TrendFiltersProps {
   range: TrendRange;
@@ -22,7 +46,7 @@ interface TrendFiltersProps {
 }
 
 export function TrendFilters(props: TrendFiltersProps) {
-  const { availableSeries, metric } = props;
+  const { availableSeries } = props;
   return (
     <View style={styles.filters}>
       <SegmentedControl
@@ -32,19 +56,19 @@ export function TrendFilters(props: TrendFiltersProps) {
         onChange={props.onRangeChange}
       />
       <View style={styles.chips}>
-        {availableSeries.length > 1 &&
-          availableSeries.map((series) => (
-            <FilterChip
-              key={series}
-              label={SERIES_LABELS[series]}
-              isSelected={series === props.series}
-              onPress={() => props.onSeriesChange(series)}
-            />
-          ))}
-        <FilterChip
-          label="Age grade"
-          isSelected={metric === 'ageGrade'}
-          onPress={() => props.onMetricChange(metric === 'time' ? 'ageGrade' : 'time')}
+        {availableSeries.length > 1 && (
+          <ChipGroup
+            values={availableSeries}
+            labels={SERIES_LABELS}
+            value={props.series}
+            onChange={props.onSeriesChange}
+          />
+        )}
+        <ChipGroup
+          values={METRICS}
+          labels={METRIC_LABELS}
+          value={props.metric}
+          onChange={props.onMetricChange}
         />
         {props.children}
       </View>
@@ -54,5 +78,6 @@ export function TrendFilters(props: TrendFiltersProps) {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  group: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -33,7 +33,6 @@ export const TrendSeries = memo(function TrendSeries({ layout, model }: TrendSer
     ...MARKER_STYLES,
     run: { ...MARKER_STYLES.run, strokeWidth: clamp(2 + runSpacing / 2, 2, 7) },
   };
-  const averageStyle = { ...LINE_STYLES.average, width: runSpacing < 1 ? 1.25 : LINE_STYLES.average.width };
 
   function formatTick(value: number) {
     const isCoveredByBestLabel = best && Math.abs(toY(value) - toY(best.value)) < MIN_LABEL_DISTANCE;
@@ -69,7 +68,7 @@ export const TrendSeries = memo(function TrendSeries({ layout, model }: TrendSer
           markStyle={markerStyles[kind]}
         />
       ))}
-      <AverageLine layout={layout} runs={runs} lineStyle={averageStyle} />
+      <AverageLine layout={layout} runs={runs} lineStyle={LINE_STYLES.average} />
       {best && runs.includes(best) && (
         <Circle
           testID="best-marker"

@@ -9,28 +9,36 @@ import {
   type TrendSelection,
   type ValueAxis,
 } from '@saturday-five/shared';
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 
 import { LINE_STYLES, MARKER_STYLES, type MarkerKind } from './chart/chart-styles';
 import type { LegendEntry } from './chart/ChartLegend';
 import { getBestLabels, METRIC_TEXT, SERIES_LABELS } from './trend-text';
 
-const MARKER_LABELS: Record<MarkerKind, string> = {
-  run: 'Run',
-  walkOrJog: 'Walk or jog',
-  above: 'Run above the chart',
-  below: 'Run below the chart',
-  walkOrJogAbove: 'Walk or jog above the chart',
-  walkOrJogBelow: 'Walk or jog below the chart',
-};
-
 export const MARKER_KINDS = Object.keys(MARKER_STYLES) as MarkerKind[];
+
+const PINNED_KINDS: MarkerKind[] = ['above', 'below', 'walkOrJogAbove', 'walkOrJogBelow'];
+
+type PointsByKind = Partial<Record<MarkerKind, TrendPoint[]>>;
 
 function getMarkerKind(point: TrendPoint, { min, max }: ValueAxis): MarkerKind {
   const isRun = point.average !== null;
   if (point.value > max) return isRun ? 'above' : 'walkOrJogAbove';
   if (point.value < min) return isRun ? 'below' : 'walkOrJogBelow';
   return isRun ? 'run' : 'walkOrJog';
+}
+
+/** Lists only what the chart draws. */
+function buildLegend(pointsByKind: PointsByKind, runCount: number, bestLabel: string | null): LegendEntry[] {
+  const pinnedKind = PINNED_KINDS.find((kind) => pointsByKind[kind]);
+  return compact([
+    pointsByKind.run && { label: 'Run', markStyle: MARKER_STYLES.run },
+    runCount > 1 && { label: 'Average of 5', markStyle: LINE_STYLES.average },
+    bestLabel && { label: bestLabel, markStyle: LINE_STYLES.best },
+    pointsByKind.walkOrJog && { label: 'Walk or jog', markStyle: MARKER_STYLES.walkOrJog },
+    pinnedKind && { label: 'Off the scale', markStyle: MARKER_STYLES[pinnedKind] },
+  ]);
 }
 
 function summarizeChart(
@@ -68,19 +76,9 @@ export function buildTrendChartModel(
   const dateAxis = buildDateAxis(dayNumbers[0]!, dayNumbers.at(-1)!);
   const valueAxis = buildTrendAxis(points, best?.value ?? null, selection.metric);
   const runs = points.filter(isRunPoint);
-  const pointsByKind: Partial<Record<MarkerKind, TrendPoint[]>> = groupBy(points, (point) =>
-    getMarkerKind(point, valueAxis),
-  );
+  const pointsByKind: PointsByKind = groupBy(points, (point) => getMarkerKind(point, valueAxis));
   const bestLabels = getBestLabels(selection);
 
-  const legend: LegendEntry[] = [
-    ...(runs.length > 1 ? [{ label: 'Average of 5', markStyle: LINE_STYLES.average }] : []),
-    ...(best ? [{ label: bestLabels.long, markStyle: LINE_STYLES.best }] : []),
-    ...MARKER_KINDS.filter((kind) => pointsByKind[kind]).map((kind) => ({
-      label: MARKER_LABELS[kind],
-      markStyle: MARKER_STYLES[kind],
-    })),
-  ];
   return {
     metric: selection.metric,
     points,
@@ -90,7 +88,7 @@ export function buildTrendChartModel(
     best,
     bestLabels,
     axes: { dateAxis, valueAxis },
-    legend,
+    legend: buildLegend(pointsByKind, runs.length, best && bestLabels.long),
     summary: summarizeChart(points, runs, best, selection),
   };
 }

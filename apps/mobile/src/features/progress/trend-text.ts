@@ -1,10 +1,10 @@
 import {
+  computePace,
   formatAgeGrade,
   formatCount,
   formatDuration,
   formatSpokenDuration,
   formatTimeDifference,
-  computePace,
   type DistanceUnit,
   type Series,
   type TrendMetric,
@@ -20,6 +20,16 @@ export const RANGE_TEXT: Record<TrendRange, { label: string; title: string; phra
   all: { label: 'All', title: 'All time', phrase: 'all time' },
 };
 
+function formatSign(value: number): string {
+  if (value === 0) return '';
+  return value > 0 ? '+' : '−';
+}
+
+/** Without a leading zero: "4:49". */
+function formatShortDuration(seconds: number): string {
+  return formatDuration(seconds).replace(/^0/, '');
+}
+
 interface MetricText {
   name: string;
   formatValue: (value: number) => string;
@@ -27,6 +37,8 @@ interface MetricText {
   formatTick: (value: number) => string;
   /** "21 s faster" or "1.2 points lower", for a non-zero `improvement`. */
   formatImprovement: (improvement: number) => string;
+  /** The change in the value itself: "−0:21" or "+1.2". */
+  formatSignedChange: (improvement: number) => string;
 }
 
 export const METRIC_TEXT: Record<TrendMetric, MetricText> = {
@@ -36,6 +48,7 @@ export const METRIC_TEXT: Record<TrendMetric, MetricText> = {
     formatSpokenValue: formatSpokenDuration,
     formatTick: formatDuration,
     formatImprovement: (seconds) => `${formatTimeDifference(seconds)} ${seconds > 0 ? 'faster' : 'slower'}`,
+    formatSignedChange: (seconds) => formatSign(-seconds) + formatShortDuration(Math.abs(seconds)),
   },
   ageGrade: {
     name: 'age grade',
@@ -43,6 +56,7 @@ export const METRIC_TEXT: Record<TrendMetric, MetricText> = {
     formatSpokenValue: formatAgeGrade,
     formatTick: (percent) => `${percent}%`,
     formatImprovement: (points) => `${Math.abs(points).toFixed(1)} points ${points > 0 ? 'higher' : 'lower'}`,
+    formatSignedChange: (points) => formatSign(points) + Math.abs(points).toFixed(1),
   },
 };
 
@@ -52,9 +66,8 @@ export function getBestLabels({ metric, eventId }: Required<TrendSelection>) {
   return metric === 'time' ? { short: 'PB', long: 'Personal best' } : { short: 'Best', long: 'Best ever' };
 }
 
-/** The time per unit of distance, without a leading zero: "4:49". */
 export function formatPace(timeSeconds: number, series: Series, unit: DistanceUnit): string {
-  return formatDuration(computePace(timeSeconds, series, unit)).replace(/^0/, '');
+  return formatShortDuration(computePace(timeSeconds, series, unit));
 }
 
 export function formatRunCount(count: number): string {

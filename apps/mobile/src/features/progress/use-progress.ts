@@ -57,7 +57,7 @@ export function useProgress(results: readonly Result[]) {
 
   const rangeView = useMemo(() => {
     const { points, selection } = history;
-    const range = chosenRange ?? findChartableRange([points], '1year', today) ?? '1year';
+    const range = chosenRange ?? findChartableRange([points], '1year', today) ?? 'all';
     const chartableRange = findChartableRange([points], range, today);
     const rangePoints = filterByRange(points, range, today);
     const overallStatistics = computeTrendStatistics(points, selection.metric);

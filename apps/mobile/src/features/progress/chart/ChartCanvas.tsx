@@ -1,4 +1,5 @@
 import type { RunPoint } from '@saturday-five/shared';
+import sortedUniqBy from 'lodash/sortedUniqBy';
 import type { ReactNode } from 'react';
 import Svg, { G } from 'react-native-svg';
 import { VictoryAxis, VictoryLine } from 'victory-native';
@@ -7,6 +8,8 @@ import { textVariants, useTheme } from '@/theme';
 
 import { CHART_HEIGHT, CHART_PADDING, type ChartLayout } from './chart-layout';
 import type { LineStyle } from './chart-styles';
+
+const MIN_VERTEX_SPACING = 3;
 
 export const AXIS_FONT = {
   fontFamily: textVariants.caption.fontFamily,
@@ -75,6 +78,15 @@ function getDateLabelAnchor({ dateAxis, toX, width }: ChartLayout, tickIndex: nu
   return toX(dayNumber) + halfLabelWidth > width ? 'end' : 'middle';
 }
 
+/** At most one vertex per MIN_VERTEX_SPACING, which bounds Victory's work and keeps dashes visible. */
+function selectVertices(runs: readonly RunPoint[], { toX }: ChartLayout): RunPoint[] {
+  const firstPerColumn = sortedUniqBy(runs, ({ dayNumber }) =>
+    Math.floor(toX(dayNumber) / MIN_VERTEX_SPACING),
+  );
+  // The line has to end on the current average.
+  return [...firstPerColumn.slice(0, Math.max(firstPerColumn.length - 1, 1)), runs.at(-1)!];
+}
+
 interface AverageLineProps {
   layout: ChartLayout;
   runs: readonly RunPoint[];
@@ -83,12 +95,16 @@ interface AverageLineProps {
 
 export function AverageLine({ layout, runs, lineStyle }: AverageLineProps) {
   const { colors } = useTheme();
+  if (runs.length < 2) return null;
   return (
     <VictoryLine
       {...getVictoryProps(layout)}
       groupComponent={<G />}
       interpolation="monotoneX"
-      data={runs.map(({ dayNumber, average }) => ({ x: dayNumber, y: layout.clampValue(average) }))}
+      data={selectVertices(runs, layout).map(({ dayNumber, average }) => ({
+        x: dayNumber,
+        y: layout.clampValue(average),
+      }))}
       style={{
         data: {
           stroke: colors[lineStyle.color],

@@ -25,7 +25,7 @@ interface InteractiveChartProps {
   dayNumbers: readonly number[];
   selectedIndex: number;
   onSelect: (index: number) => void;
-  cursorDots: readonly { value: number; color: ColorName }[];
+  cursorDots: readonly { dayNumber: number; value: number; color: ColorName }[];
   /** Spoken by screen readers. */
   summary: string;
   selectionDescription: string;
@@ -53,13 +53,14 @@ export function InteractiveChart({
     findIndexAtX: (x) => findNearestIndex(dayNumbers, layout.toDayNumber(x)),
     onSelect,
   });
-  const translateX = layout.toX(dayNumbers[selectedIndex]!);
+  const cursorX = layout.toX(dayNumbers[selectedIndex]!);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // role="slider" does not give iOS the adjustable trait, which enables swiping up and down.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuetext={selectionDescription}
         accessibilityActions={STEP_ACTIONS}
@@ -72,16 +73,16 @@ export function InteractiveChart({
       >
         {width > 0 && (
           <View aria-hidden style={styles.drawing}>
-            <View style={[styles.cursorLine, { transform: [{ translateX }] }]} />
+            <View style={[styles.cursorLine, { transform: [{ translateX: cursorX }] }]} />
             {renderSeries(layout)}
-            {cursorDots.map(({ value, color }, index) => (
+            {cursorDots.map(({ dayNumber, value, color }, index) => (
               <View
                 key={index}
                 style={[
                   styles.cursorDot,
                   {
                     backgroundColor: colors[color],
-                    transform: [{ translateX }, { translateY: layout.toY(value) }],
+                    transform: [{ translateX: layout.toX(dayNumber) }, { translateY: layout.toY(value) }],
                   },
                 ]}
               />

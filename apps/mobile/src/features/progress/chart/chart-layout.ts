@@ -43,3 +43,9 @@ export function findNearestIndex(values: readonly number[], target: number): num
   const previousValue = values[nextIndex - 1] ?? -Infinity;
   return target - previousValue < Math.abs(values[nextIndex]! - target) ? nextIndex - 1 : nextIndex;
 }
+
+/** The index of the selected item, or of the last one when the selection is not among `items`. */
+export function findSelectedIndex<T>(items: readonly T[], isSelected: (item: T) => boolean): number {
+  const index = items.findIndex(isSelected);
+  return index === -1 ? items.length - 1 : index;
+}
