@@ -20,6 +20,7 @@ import (
 // corpus runs the serve command against a local website that replays the saved pages in PROVIDER_CORPUS_DIR.
 type corpus struct {
 	*syncfixture.Fixture
+	t         *testing.T
 	directory string
 	pages     sync.Map // From a path to its []byte, or from failureKey to the handler that replaces every page.
 
@@ -37,7 +38,7 @@ func newCorpus(t *testing.T) *corpus {
 	if directory == "" {
 		t.Skip("PROVIDER_CORPUS_DIR is not set")
 	}
-	c := &corpus{Fixture: openCommandDatabase(t), directory: directory, stopServer: func() {}}
+	c := &corpus{Fixture: openCommandDatabase(t), t: t, directory: directory, stopServer: func() {}}
 	website := httptest.NewServer(http.HandlerFunc(c.replayPage))
 	t.Cleanup(website.Close)
 	t.Cleanup(func() { c.stopServer() })
@@ -108,7 +109,9 @@ func (c *corpus) startServer(t *testing.T) {
 		c.stopServer = sync.OnceFunc(func() {
 			http.DefaultClient.CloseIdleConnections()
 			cancel()
-			<-serveErrors
+			if err := <-serveErrors; err != nil {
+				c.t.Error(err)
+			}
 		})
 	case err := <-serveErrors:
 		cancel()

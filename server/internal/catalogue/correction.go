@@ -52,7 +52,8 @@ func (s *Service) Correct(ctx context.Context, idOrSlug string, correction Corre
 		return store.Event{}, err
 	}
 	var event store.Event
-	err := s.changeCatalogue(ctx, func(queries *store.Queries) (bool, error) {
+	err := s.changeCatalogue(ctx, func(tx store.DBTX) (bool, error) {
+		queries := store.New(tx)
 		id, err := findEventID(ctx, queries, idOrSlug)
 		if err != nil {
 			return false, err

@@ -48,7 +48,8 @@ func (s *Service) ForceImport(ctx context.Context, events []provider.Event) (Imp
 
 func (s *Service) importEvents(ctx context.Context, events []provider.Event, isForced bool) (ImportSummary, error) {
 	summary := ImportSummary{EventCount: len(events)}
-	err := s.changeCatalogue(ctx, func(queries *store.Queries) (bool, error) {
+	err := s.changeCatalogue(ctx, func(tx store.DBTX) (bool, error) {
+		queries := store.New(tx)
 		stored, err := queries.ListCatalogueEvents(ctx)
 		if err != nil {
 			return false, err
@@ -64,7 +65,7 @@ func (s *Service) importEvents(ctx context.Context, events []provider.Event, isF
 		if summary.AddedCount, summary.UpdatedCount, err = writeEvents(ctx, queries, stored, events); err != nil {
 			return false, err
 		}
-		if _, err := queries.MergeSupersededEvents(ctx); err != nil {
+		if err := mergeSupersededEvents(ctx, tx); err != nil {
 			return false, err
 		}
 		hasChanged := summary.AddedCount+summary.UpdatedCount+summary.ClosedCount > 0

@@ -33,8 +33,7 @@ func ResolveEvents(ctx context.Context, tx store.DBTX, results []provider.Result
 		if err := queries.UpsertEventSlug(ctx, store.UpsertEventSlugParams{Slug: event.Slug, EventID: event.ID}); err != nil {
 			return "", err
 		}
-		_, err := queries.MergeSupersededEvents(ctx)
-		return event.ID, err
+		return event.ID, mergeSupersededEvents(ctx, tx)
 	})
 }
 

@@ -94,13 +94,13 @@ var errUnknownEvent = domain.Errorf(domain.CodeNotFound, "id does not identify a
 
 // changeCatalogue runs change in a transaction that excludes every other writer of events.
 // When change reports a difference, the revision increases and the apps are told.
-func (s *Service) changeCatalogue(ctx context.Context, change func(*store.Queries) (hasChanged bool, err error)) error {
+func (s *Service) changeCatalogue(ctx context.Context, change func(tx store.DBTX) (hasChanged bool, err error)) error {
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		queries := store.New(tx)
 		if err := queries.LockCatalogue(ctx); err != nil {
 			return err
 		}
-		hasChanged, err := change(queries)
+		hasChanged, err := change(tx)
 		if err != nil || !hasChanged {
 			return err
 		}

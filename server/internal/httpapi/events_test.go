@@ -95,6 +95,19 @@ func TestEventDetailOfAClosedEventHasNoCoordinatesOrPage(t *testing.T) {
 		apptest.Decode[api.EventDetail](server.Link("A200").Get("/events/closed-boulogne"), http.StatusOK))
 }
 
+func TestMergedClosedEventIsAnnouncedToItsAthletes(t *testing.T) {
+	server, source := startWithCatalogue(t)
+	server.Provider.SetResults("A200", syncfixture.NewResult("selby", "2026-05-02", 1500))
+	client := server.Link("A200")
+	conn := openLiveSocket(t, server, client)
+
+	source.Events = append(source.Events, providertest.NewEvent(2, "selby"))
+	syncfixture.RequireNoError(t, server.App.Services.Catalogue.Refresh(t.Context()))
+
+	waitForTopic(t, conn, "athlete")
+	syncfixture.AssertEqual(t, "2", apptest.Decode[api.ResultHistory](client.Get("/athletes/A200/results"), http.StatusOK).Results[0].EventID)
+}
+
 func TestUnknownEventIsNotFound(t *testing.T) {
 	client := apptest.Start(t, nil).Link("A200")
 	for _, id := range []string{"404", "%00", "%ff"} {

@@ -67,7 +67,7 @@ func TestSavedPageRejectionNamesTheCause(t *testing.T) {
 		"volunteer's summary": {providertest.RenderSummaryPage(volunteerSummary), parser.ErrWrongPage},
 		"another athlete":     {strings.Replace(samplePage, "A123", "A124", 1), parser.ErrWrongAthlete},
 		"ends in the table":   {samplePage[:len(samplePage)-200], parser.ErrIncomplete},
-		"ends after the name": {samplePage[:strings.Index(samplePage, "<h3>")], parser.ErrIncomplete},
+		"ends after the name": {strings.Split(samplePage, "<h3>")[0], parser.ErrIncomplete},
 		"truncated MHTML":     {archive[:len(archive)-300], parser.ErrIncomplete},
 	} {
 		t.Run(name, func(t *testing.T) {

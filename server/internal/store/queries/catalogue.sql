@@ -66,12 +66,21 @@ SELECT slug, event_id FROM event_slugs WHERE slug = ANY(@slugs::text[]);
 INSERT INTO event_slugs (slug, event_id) VALUES ($1, $2)
 ON CONFLICT (slug) DO UPDATE SET event_id = excluded.event_id;
 
--- Merges each event that never was in the catalogue into the event that now owns its slug.
--- name: MergeSupersededEvents :execrows
-SELECT merge_event(e.id, s.event_id)
+-- Lists each event that never was in the catalogue and whose slug another event now owns.
+-- name: ListSupersededEvents :many
+SELECT e.id AS source_id, s.event_id AS target_id
 FROM events e
 JOIN event_slugs s USING (slug)
-WHERE e.catalogue_name IS NULL AND e.id <> s.event_id;
+WHERE e.catalogue_name IS NULL AND e.id <> s.event_id
+ORDER BY e.id;
+
+-- name: ListAthletesAtEvents :many
+SELECT athlete_id FROM results WHERE event_id = ANY(@event_ids::text[])
+UNION
+SELECT athlete_id FROM imported_results WHERE event_id = ANY(@event_ids::text[]);
+
+-- name: MergeEvent :exec
+SELECT merge_event(@source_id, @target_id);
 
 -- name: ListEventCorrections :many
 SELECT * FROM event_corrections;
