@@ -55,6 +55,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        '--font-render-hinting=none',
         '--disable-quic',
         '--disable-background-networking',
         '--disable-component-update',

@@ -51,3 +51,17 @@ test('Scan without camera permission', async ({ page }) => {
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await captureScreen(page, 'scan-denied');
 });
+
+test('Sign in with a code', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'I have a sign-in code').click();
+  await captureScreen(page, 'sign-in-code');
+  await getButton(page, 'Email me a code').click();
+  await captureScreen(page, 'sign-in-email');
+});
+
+test('An unknown link', async ({ page }) => {
+  await page.goto('/nowhere');
+  await expect(getButton(page, 'Go to Home')).toBeVisible();
+  await captureScreen(page, 'not-found');
+});

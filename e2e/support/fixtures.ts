@@ -89,3 +89,8 @@ export async function scanBarcode(page: Page, content: string) {
     document.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
   }, content);
 }
+
+/** Makes the API unreachable while the preview itself still loads. */
+export function disconnectApi(page: Page) {
+  return page.route(`${API_URL}/**`, (route) => route.abort());
+}

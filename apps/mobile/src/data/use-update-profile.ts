@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useRuntime } from '@/runtime';
 
-/** Saves profile fields and refreshes the athlete, whose homeEventId follows the profile. */
+/** Saves profile fields and refreshes the data that depends on them. */
 export function useUpdateProfile() {
   const { api, queries, queryClient } = useRuntime();
   return useMutation({
     mutationFn: api.updateProfile,
     async onSuccess(profile, changes) {
       queryClient.setQueryData(queries.profile().queryKey, profile);
+      if (changes.linkedAthleteId) void queryClient.invalidateQueries(queries.follows());
       if (changes.homeEventId !== undefined) {
         await queryClient.invalidateQueries(queries.athlete(profile.linkedAthleteId));
       }

@@ -101,7 +101,7 @@ export const textVariants = {
   title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 36, letterSpacing: -0.7 },
   statistic: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   figure: { fontFamily: fonts.display, fontSize: 18, lineHeight: 24, fontVariant: ['tabular-nums'] },
-  heading: { fontFamily: fonts.heading, fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
+  heading: { fontFamily: fonts.heading, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

@@ -32,7 +32,7 @@ export function useAthleteNumberInput(initialText = '') {
 
   const fieldProps = {
     label: 'Athlete number',
-    placeholder: 'A1234567',
+    placeholder: 'e.g. A1234567',
     value: text,
     onChangeText: changeText,
     error,

@@ -9,22 +9,24 @@ import { createThemedStyles, radius, spacing } from '@/theme';
 import { AppMark } from './AppMark';
 import { INDEPENDENCE_NOTICE } from './independence-notice';
 import { LinkForm } from './LinkForm';
+import { TrackLanes } from './TrackLanes';
 
 export function WelcomeScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
+      <TrackLanes />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         bounces={false}
-        style={styles.scroll}
+        style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
       >
         <View style={styles.hero}>
-          <AppMark size={64} />
+          <AppMark size={76} />
           <Text role="heading" variant="readout" color="onAccent" style={styles.name}>
             Saturday Five
           </Text>
@@ -52,7 +54,6 @@ export function WelcomeScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.accent },
-  scroll: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
@@ -60,13 +61,11 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.xl + radius.sheet,
-    backgroundColor: colors.accent,
+    paddingBottom: spacing.xl,
   },
   name: { marginTop: spacing.md },
   panel: {
     gap: spacing.xs,
-    marginTop: -radius.sheet,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xl,
     borderTopLeftRadius: radius.sheet,

@@ -1,0 +1,1 @@
+export { AnotherPhoneScreen as default } from '@/features/account/AnotherPhoneScreen';

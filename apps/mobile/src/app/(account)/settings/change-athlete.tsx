@@ -1,0 +1,1 @@
+export { ChangeAthleteScreen as default } from '@/features/settings/ChangeAthleteScreen';

@@ -1,0 +1,1 @@
+export { RecoveryEmailScreen as default } from '@/features/account/RecoveryEmailScreen';
