@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Card, Chip, Statistic, Text } from '@/components';
-import { useToday } from '@/runtime';
+import { useLinkedAthleteId, useToday } from '@/runtime';
 import { createThemedStyles, spacing } from '@/theme';
 
 import { ACTIVITY_LABELS, describeResult } from './result-text';
@@ -25,22 +25,30 @@ interface ResultHeroCardProps {
   onPress?: () => void;
 }
 
-function describeBestComparison(result: Result, results: readonly Result[]): string | undefined {
+function describeBestComparison(
+  result: Result,
+  results: readonly Result[],
+  possessive: string,
+): string | undefined {
   if (result.activityType !== 'run') return undefined;
   const entries = listPersonalBests(results).filter((entry) => entry.result.isJunior === result.isJunior);
   const ownEntry = entries.find((entry) => entry.result.id === result.id);
   if (ownEntry?.improvementSeconds)
-    return `${formatTimeDifference(ownEntry.improvementSeconds)} faster than the old PB`;
+    return `${formatTimeDifference(ownEntry.improvementSeconds)} faster than ${possessive} old PB`;
 
   const gapSeconds = result.timeSeconds - (entries.at(-1)?.result.timeSeconds ?? result.timeSeconds);
-  if (gapSeconds > 0) return `${formatTimeDifference(gapSeconds)} off the PB`;
-  return ownEntry ? undefined : 'Equals the PB';
+  if (gapSeconds > 0) return `${formatTimeDifference(gapSeconds)} off ${possessive} PB`;
+  return ownEntry ? undefined : `Equals ${possessive} PB`;
 }
 
 export function ResultHeroCard({ result, results, isLatest, onPress }: ResultHeroCardProps) {
   const styles = useStyles();
   const date = formatRecentDate(result.runDate, useToday());
-  const comparison = useMemo(() => describeBestComparison(result, results), [result, results]);
+  const possessive = useLinkedAthleteId() === result.athleteId ? 'your' : 'their';
+  const comparison = useMemo(
+    () => describeBestComparison(result, results, possessive),
+    [result, results, possessive],
+  );
   const label = [isLatest && 'Last result', describeResult(result), comparison].filter(Boolean).join(', ');
 
   return (
@@ -69,9 +77,13 @@ export function ResultHeroCard({ result, results, isLatest, onPress }: ResultHer
         )}
       </View>
       <View style={styles.statistics}>
-        <Statistic isOnHero label="Position" value={String(result.position)} />
+        <View style={styles.unshrinkable}>
+          <Statistic isOnHero label="Position" value={String(result.position)} />
+        </View>
         <Statistic isOnHero label="Gender pos." value={String(result.genderPosition ?? MISSING_VALUE)} />
-        <Statistic isOnHero label="Age grade" value={formatAgeGrade(result.ageGrade)} />
+        <View style={styles.unshrinkable}>
+          <Statistic isOnHero label="Age grade" value={formatAgeGrade(result.ageGrade)} />
+        </View>
       </View>
     </Card>
   );
@@ -87,6 +99,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   date: { flex: 1 },
   event: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  // With large text, only the two-word label in the middle may wrap.
+  unshrinkable: { flexGrow: 1 },
   eventName: { flexShrink: 1 },
   statistics: {
     flexDirection: 'row',
