@@ -9,8 +9,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'victory',
   'lucide-react-native',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {
@@ -29,6 +27,9 @@ module.exports = {
     '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
     // Metro uses this entry too. In the CommonJS build, worklets capture the whole react-native module.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    // Also Metro's entry. In the CommonJS build, Babel does not recognise the gesture callbacks as worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     // expo-router's test library installs this mock, which breaks the bottom sheet.
     '^react-native-reanimated/mock$': '<rootDir>/test/actual-reanimated.ts',
   },

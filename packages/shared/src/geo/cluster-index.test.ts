@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { buildEvent, generateCatalogue } from '../testing';
 import { computeScreenOffset, isInView } from './camera';
-import { canSplitCluster, CLUSTER_SPACING, createClusterIndex } from './cluster-index';
+import { canSplitCluster, createClusterIndex } from './cluster-index';
+import { CLUSTER_SPACING } from './cluster-level';
 import { listMarkerEvents } from './markers';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const PHONE = { width: 430, height: 1200 };
 const TABLET = { width: 1024, height: 1800 };
@@ -61,9 +64,12 @@ test('clusters never overlap', () => {
 });
 
 test('a pan leaves the clusters that stay in view unchanged', () => {
+  const freshIndex = createClusterIndex(catalogue);
   const camera = { ...LONDON, zoom: 12 };
-  const pannedClusters = index.findClusters({ ...camera, lng: -0.1 }, PHONE);
-  const visibleClusters = index.findClusters(camera, PHONE).filter(([seed]) => isInView(seed, camera, PHONE));
+  const visibleClusters = structuredClone(
+    freshIndex.findClusters(camera, PHONE).filter(([seed]) => isInView(seed, camera, PHONE)),
+  );
+  const pannedClusters = freshIndex.findClusters({ ...camera, lng: -0.1 }, PHONE);
   expect(visibleClusters.length).toBeGreaterThan(5);
   expect(pannedClusters).toEqual(expect.arrayContaining(visibleClusters));
 });

@@ -86,7 +86,7 @@ function EmptyList({ query, freshness }: UpcomingCancellations) {
       icon="warning"
       tone="warning"
       title={UNCHECKED_TITLE}
-      message="We don’t have this week’s latest list, so events may still be off."
+      message="We don’t have the latest list. Check the event’s own page before you set off."
     >
       <Button label="Retry" icon="refresh" isLoading={query.isFetching} onPress={query.refetch} />
     </EmptyState>

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getButton, linkAthlete, openTab, test } from '../support/fixtures';
+
+async function dragPointer(page: Page, fromY: number, toY: number) {
+  await page.mouse.move(60, fromY);
+  await page.mouse.down();
+  await page.mouse.move(60, toY, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('a runner finds a nearby event and makes it their home event', async ({ page }) => {
+  await linkAthlete(page, 'A100');
+  await openTab(page, 'Map');
+  await getButton(page, /^Use my location/).click();
+
+  await getButton(page, /^Kingston, 1\.6 km away/).click();
+  await getButton(page, 'Event details').click();
+  await getButton(page, 'Set as home event').click();
+  await expect(page.getByText('Kingston is now your home event.')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Pin: Kingston, Home event/)).toBeVisible();
+});
+
+test('the sheet can be dragged open and lowered again from its header', async ({ page }) => {
+  await linkAthlete(page, 'A100');
+  await openTab(page, 'Map');
+  const header = getButton(page, /^Near home\./);
+  await header.hover();
+  const restingTop = (await header.boundingBox())!.y;
+
+  await dragPointer(page, restingTop + 30, 100);
+  await expect(header).toHaveAttribute('aria-expanded', 'true');
+
+  await header.click();
+  await expect.poll(async () => (await header.boundingBox())?.y).toBeCloseTo(restingTop, -1);
+});
