@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview-styles';
 
 import { registerRootComponent } from 'expo';
 

@@ -6,7 +6,7 @@ import { buildAthlete, buildResult } from '@saturday-five/shared/testing';
 import { createTestPhone } from './test-phone';
 
 /** Weekly results with ids and field sizes like the server's, spread over `eventCount` events. */
-export function buildWeeklyResults(athleteId: string, resultCount: number, eventCount = 1): Result[] {
+export function buildServerResults(athleteId: string, resultCount: number, eventCount = 1): Result[] {
   return Array.from({ length: resultCount }, (_, index) => {
     const runDate = getSaturday(index);
     const eventId = String(1000 + (index % eventCount));

@@ -23,11 +23,14 @@ export function useAthlete(athleteId: string) {
 export function useResults(athleteId: string) {
   const runtime = useRuntime();
   const options = runtime.queries.results(athleteId);
-  const follow = findCachedFollow(runtime, athleteId);
   return useQuery({
     ...options,
-    staleTime: ({ state }) =>
-      follow && state.data && isHistoryOutdated(state.data, follow) ? 0 : (options.staleTime as number),
+    staleTime({ state }) {
+      const follow = findCachedFollow(runtime, athleteId);
+      return follow && state.data && isHistoryOutdated(state.data, follow)
+        ? 0
+        : (options.staleTime as number);
+    },
   });
 }
 

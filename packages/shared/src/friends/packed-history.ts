@@ -1,5 +1,3 @@
-import pickBy from 'lodash/pickBy';
-
 import type { Result, ResultHistory } from '../api';
 
 type PackedEvent = [eventId: string, eventShortName: string, isJunior: boolean];
@@ -23,23 +21,35 @@ export interface PackedHistory extends Omit<ResultHistory, 'results'> {
   rows: PackedResult[];
 }
 
+// Indexing and an object literal: destructuring and spreading are much slower in an interpreter.
 function unpackResult(row: PackedResult, events: PackedEvent[], previous: Result | undefined): Result {
-  const [eventIndex, runDate, runNumber, timeSeconds, position, genderPosition, ageGrade, overrides] = row;
-  const [eventId, eventShortName, isJunior] = events[eventIndex]!;
-  return {
-    ...previous!,
-    id: `${previous?.athleteId}_${runDate}_${eventId}`,
-    eventId,
-    eventShortName,
-    isJunior,
-    runDate,
-    runNumber,
-    timeSeconds,
-    position,
-    genderPosition,
-    ageGrade,
-    ...overrides,
-  };
+  const event = events[row[0]]!;
+  const result = {
+    id: `${previous?.athleteId}_${row[1]}_${event[0]}`,
+    athleteId: previous?.athleteId,
+    eventId: event[0],
+    eventShortName: event[1],
+    isJunior: event[2],
+    runDate: row[1],
+    runNumber: row[2],
+    timeSeconds: row[3],
+    position: row[4],
+    genderPosition: row[5],
+    ageGrade: row[6],
+    ageCategory: previous?.ageCategory,
+    isPB: previous?.isPB,
+    activityType: previous?.activityType,
+  } satisfies Record<keyof Result, unknown>;
+  return Object.assign(result, row[7]) as Result;
+}
+
+function findOverrides(result: Result, implied: Result): Partial<Result> | undefined {
+  let overrides: Partial<Result> | undefined;
+  let field: keyof Result;
+  for (field in implied) {
+    if (result[field] !== implied[field]) overrides = { ...overrides, [field]: result[field] };
+  }
+  return overrides;
 }
 
 export function packHistory({ results, ...metadata }: ResultHistory): PackedHistory {
@@ -62,9 +72,8 @@ export function packHistory({ results, ...metadata }: ResultHistory): PackedHist
       genderPosition,
       ageGrade,
     ];
-    const implied = unpackResult(row, events, results[index - 1]);
-    const overrides = pickBy(result, (value, field) => value !== implied[field as keyof Result]);
-    return Object.keys(overrides).length > 0 ? [...row, overrides] : row;
+    const overrides = findOverrides(result, unpackResult(row, events, results[index - 1]));
+    return overrides ? [...row, overrides] : row;
   });
 
   return { ...metadata, events, rows };

@@ -18,7 +18,7 @@ export function Avatar({ name, isOwn, size = AVATAR_SIZE }: AvatarProps) {
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       <Text
-        variant={size > AVATAR_SIZE ? 'statistic' : 'bodyStrong'}
+        variant={size > AVATAR_SIZE ? 'figure' : 'bodyStrong'}
         color={isOwn ? 'onAccent' : 'onInverse'}
         maxFontSizeMultiplier={1}
       >

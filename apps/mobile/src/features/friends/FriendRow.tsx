@@ -71,10 +71,11 @@ export const FriendRow = memo(function FriendRow({ milestones = [], onRemove, ..
   const { athleteId, name, latestResult, follow } = entry;
   const milestone = findLatestResultMilestone(entry, milestones);
 
-  const row = (
+  const renderRow = (isSwiping: boolean) => (
     <PressableRow
       testID="friend-row"
       aria-label={describeEntry(entry, milestone)}
+      disabled={isSwiping}
       accessibilityActions={follow && REMOVE_ACTIONS}
       onAccessibilityAction={follow && (() => onRemove(follow))}
       onPress={() => (follow ? openProfile(athleteId) : router.navigate('/results'))}
@@ -100,10 +101,10 @@ export const FriendRow = memo(function FriendRow({ milestones = [], onRemove, ..
     </PressableRow>
   );
 
-  if (!follow) return row;
+  if (!follow) return renderRow(false);
   return (
     <SwipeToRemove itemKey={athleteId} onRemove={() => onRemove(follow)}>
-      {row}
+      {renderRow}
     </SwipeToRemove>
   );
 });

@@ -1,4 +1,3 @@
-import { suggestComparison } from '@saturday-five/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,59 +9,34 @@ import {
   ListGroupItem,
   QueryFallback,
   Screen,
+  ScrollScreen,
   SectionLabel,
   StaleBanner,
-  Text,
   useContentPadding,
   useRefreshControl,
 } from '@/components';
-import { useAthlete, useFollows, useMilestones, useResults } from '@/data';
+import { useFollows, useMilestones, useResults } from '@/data';
 import { useLinkedAthleteId, useToday } from '@/runtime';
-import { spacing } from '@/theme';
+import { radius, spacing } from '@/theme';
 
-import { CompareCard } from './CompareCard';
 import { useFollowQueue } from './follow-queue';
 import { buildFriendListItems, type FriendListItem } from './friend-list-items';
 import { openAddFriend } from './friend-routes';
+import { FriendListFooter } from './FriendListFooter';
 import { FriendRow } from './FriendRow';
 import { QueuedFollowRow } from './QueuedFollowRow';
 import { useFriendEntries } from './use-friend-entries';
 import { useRemoveFollow } from './use-remove-follow';
 
-/** What follows the rows. Without a follow, it is the loading, error or empty state. */
-function ListFooter({ hasRows }: { hasRows: boolean }) {
-  const athleteId = useLinkedAthleteId();
-  const homeEventId = useAthlete(athleteId).data?.homeEventId ?? null;
-  const ownLatestResult = useResults(athleteId).data?.results[0];
-  const query = useFollows();
-  const follows = query.data?.follows;
-
-  if (!follows) {
-    return (
-      <QueryFallback queries={[query]} errorTitle="Couldn’t load friends" skeletonHeights={[208, 140, 88]} />
-    );
-  }
-  if (follows.length === 0) {
-    return hasRows ? null : (
-      <EmptyState
-        icon="friends"
-        title="Saturdays are better together"
-        message="Follow friends and family to see their results next to yours."
-      >
-        <Button icon="addFriend" label="Add your first friend" onPress={openAddFriend} />
-      </EmptyState>
-    );
-  }
-
-  const suggestion =
-    ownLatestResult && suggestComparison(follows, { isJunior: ownLatestResult.isJunior, homeEventId });
+function NoFriends() {
   return (
-    <>
-      {suggestion && <CompareCard athleteId={suggestion.athleteId} />}
-      <Text variant="secondary" isCentered aria-hidden>
-        Swipe left on a friend to remove them.
-      </Text>
-    </>
+    <EmptyState
+      icon="friends"
+      title="Saturdays are better together"
+      message="Follow friends and family to see their results next to yours."
+    >
+      <Button icon="addFriend" label="Add your first friend" onPress={openAddFriend} />
+    </EmptyState>
   );
 }
 
@@ -75,7 +49,10 @@ export function FriendsScreen() {
   const queue = useFollowQueue();
   const today = useToday();
   const items = useMemo(() => buildFriendListItems(entries, queue, today), [entries, queue, today]);
-  const followCount = entries.filter(({ follow }) => follow).length;
+  const follows = entries.flatMap(({ follow }) => follow ?? []);
+  const refreshedQueries = [followsQuery, ownResultsQuery];
+  const refreshControl = useRefreshControl(refreshedQueries);
+  const contentPadding = useContentPadding();
 
   function renderItem({ item }: { item: FriendListItem }) {
     if (item.type === 'heading') {
@@ -86,7 +63,7 @@ export function FriendsScreen() {
       );
     }
     return (
-      <View style={item.isLast && styles.lastRow}>
+      <View style={[styles.row, item.isFirst && styles.firstRow, item.isLast && styles.lastRow]}>
         <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
           {item.type === 'queued' ? (
             <QueuedFollowRow entry={item.entry} />
@@ -104,12 +81,36 @@ export function FriendsScreen() {
     );
   }
 
+  const header = {
+    title: 'Friends',
+    overline: follows.length > 0 ? `Following ${follows.length}` : 'Friends and family',
+    action: <IconButton icon="addFriend" label="Add friend" onPress={openAddFriend} />,
+  };
+  const staleBanner = (
+    <StaleBanner
+      query={followsQuery}
+      providerStatus={follows.length > 0 ? ownResultsQuery.data?.providerStatus : undefined}
+      title="Results may be out of date"
+    />
+  );
+  const fallback = !followsQuery.data && (
+    <QueryFallback
+      queries={[followsQuery]}
+      errorTitle="Couldn’t load friends"
+      skeletonHeights={[208, 140, 88]}
+    />
+  );
+
+  if (items.length === 0) {
+    return (
+      <ScrollScreen {...header} refreshedQueries={refreshedQueries}>
+        {staleBanner}
+        {fallback || <NoFriends />}
+      </ScrollScreen>
+    );
+  }
   return (
-    <Screen
-      title="Friends"
-      overline={followCount > 0 ? `Following ${followCount}` : 'Friends and family'}
-      action={<IconButton icon="addFriend" label="Add friend" onPress={openAddFriend} />}
-    >
+    <Screen {...header}>
       <FlashList
         testID="friend-list"
         data={items}
@@ -117,17 +118,10 @@ export function FriendsScreen() {
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl([followsQuery, ownResultsQuery])}
-        ListHeaderComponent={
-          <StaleBanner
-            query={followsQuery}
-            providerStatus={followCount > 0 ? ownResultsQuery.data?.providerStatus : undefined}
-            title="Results may be out of date"
-          />
-        }
-        ListFooterComponent={<ListFooter hasRows={items.length > 0} />}
-        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={contentPadding}
+        refreshControl={refreshControl}
+        ListHeaderComponent={staleBanner}
+        ListFooterComponent={fallback || <FriendListFooter follows={follows} />}
       />
     </Screen>
   );
@@ -135,6 +129,12 @@ export function FriendsScreen() {
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: spacing.md },
-  lastRow: { paddingBottom: spacing.md },
-  footer: { gap: spacing.lg },
+  // Clips a swiped row to the card's corners.
+  row: { overflow: 'hidden' },
+  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    marginBottom: spacing.md,
+  },
 });

@@ -1,10 +1,11 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon, Text } from '@/components';
 import { useServices } from '@/runtime';
-import { createThemedStyles, radius, spacing } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 
 const REMOVE_DISTANCE = 110;
 
@@ -12,7 +13,8 @@ interface SwipeToRemoveProps {
   /** Identifies the content, because the list recycles this component for other rows. */
   itemKey: string;
   onRemove: () => void;
-  children: ReactNode;
+  /** While `isSwiping`, the content must ignore presses: lifting the finger is not a tap. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** A list row that a swipe to the left removes. The row offers screen readers an action instead. */
@@ -20,6 +22,7 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
   const styles = useStyles();
   const { haptics } = useServices();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemKey]);
 
   useLayoutEffect(() => swipeable.current?.reset(), [itemKey]);
 
@@ -28,6 +31,8 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
       ref={swipeable}
       rightThreshold={REMOVE_DISTANCE}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => haptics.signalSelection()}
       onSwipeableOpen={() => {
         onRemove();
@@ -35,7 +40,7 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
         swipeable.current?.close();
       }}
       containerStyle={styles.container}
-      childrenContainerStyle={styles.row}
+      childrenContainerStyle={[styles.row, isSwiping && styles.swipingRow]}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
           <Icon name="removeFriend" color="onDanger" />
@@ -45,15 +50,17 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
         </View>
       )}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   // The row slides to the card's edges, past the card's padding.
-  container: { marginHorizontal: -spacing.lg, borderRadius: radius.card },
-  row: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
+  container: { marginHorizontal: -spacing.lg },
+  row: { paddingHorizontal: spacing.lg },
+  // At rest, a background would cover the card's rounded border.
+  swipingRow: { backgroundColor: colors.card },
   action: {
     flex: 1,
     flexDirection: 'row',

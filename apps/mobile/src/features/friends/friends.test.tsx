@@ -3,7 +3,7 @@ import { buildResult } from '@saturday-five/shared/testing';
 import {
   addAthlete,
   addFollow,
-  buildWeeklyResults,
+  buildServerResults,
   countRequests,
   createFollowingPhone,
   launchFollowingPhone,
@@ -40,7 +40,7 @@ describe('the list', () => {
 
   test('marks a PB and a milestone, each only where the latest result earned it', async () => {
     const phone = await createFollowingPhone(['A300', 'A500']);
-    addAthlete(phone.server, { id: 'A500', firstName: 'Hannah' }, buildWeeklyResults('A500', 25));
+    addAthlete(phone.server, { id: 'A500', firstName: 'Hannah' }, buildServerResults('A500', 25));
     await phone.launch('/friends');
 
     expect(within(getRow(/^Sam O.*personal best/)).getByText('PB')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ describe('the list', () => {
   test('mounts only the rows in view of 100 follows', async () => {
     const phone = await createFollowingPhone();
     for (let number = 1000; number < 1100; number++) {
-      addAthlete(phone.server, { id: `A${number}` }, buildWeeklyResults(`A${number}`, 1));
+      addAthlete(phone.server, { id: `A${number}` }, buildServerResults(`A${number}`, 1));
       addFollow(phone.account, `A${number}`);
     }
     await phone.launch('/friends');

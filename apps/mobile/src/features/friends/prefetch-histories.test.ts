@@ -1,6 +1,7 @@
 import { FakeProblem } from '@dev/fake-server';
 import { buildEvent, buildResult } from '@saturday-five/shared/testing';
-import { addAthlete, addFollow, buildWeeklyResults, createFollowingPhone } from '@test/friend-fixtures';
+import { addAthlete, addFollow, buildServerResults, createFollowingPhone } from '@test/friend-fixtures';
+import { advanceTime } from '@test/test-phone';
 import { openQuery } from '@test/test-runtime';
 import range from 'lodash/range';
 
@@ -37,13 +38,13 @@ async function countResults(runtime: Runtime, athleteId: string) {
 async function createLargeAccount(resultCount: number, eventCount: number) {
   const phone = await createFollowingPhone();
   const { server, account } = phone;
-  server.state.results = buildWeeklyResults('A100', 1000, 1000);
+  server.state.results = buildServerResults('A100', 1000, 1000);
   server.state.events = range(3045).map((id) =>
     buildEvent({ id: String(id), shortName: `Country Park ${id}` }),
   );
   const friendIds = range(100).map((index) => `A${1_000_000 + index}`);
   for (const id of friendIds) {
-    const results = buildWeeklyResults(id, resultCount, eventCount);
+    const results = buildServerResults(id, resultCount, eventCount);
     addAthlete(server, { id, volunteerDates: results.slice(0, 100).map(({ runDate }) => runDate) }, results);
     addFollow(account, id);
   }
@@ -63,10 +64,6 @@ async function expectEssentialRows(runtime: Runtime) {
 test('100 follows of 500 results, each at 500 events, all open offline', async () => {
   const phone = await createLargeAccount(500, 500);
   await runPrefetch(phone);
-  console.log(
-    phone.services.storage.getUsedBytes(),
-    [...phone.services.storage.items].slice(0, 7).map(([k, v]) => k + v.length),
-  );
   const runtime = await restartOffline(phone);
 
   await expectEssentialRows(runtime);
@@ -124,7 +121,7 @@ test('startup reads no friend’s history', async () => {
   phone.server.state.results.push(buildResult({ athleteId: 'A400' }));
   const getItem = jest.spyOn(phone.services.storage, 'getItem');
   await phone.launch('/');
-  await jest.advanceTimersByTimeAsync(3 * PREFETCH_INTERVAL_MS);
+  await advanceTime(3 * PREFETCH_INTERVAL_MS);
 
   const historyKeys = getItem.mock.calls.map(([key]) => key).filter((key) => key.includes('"results"'));
   expect(historyKeys).toEqual([expect.stringContaining('A100')]);
