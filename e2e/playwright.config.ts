@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import {
   API_PORT,
@@ -12,13 +12,13 @@ import {
 
 const STARTUP_TIMEOUT_MS = 15 * 60_000;
 
-const servers = [
+const servers: PlaywrightTestConfig['webServer'] = [
   {
     name: 'server',
     command: 'tsx support/drop-database.ts && go run -C ../server ./dev',
     env: { DATABASE_URL, HTTP_ADDR: `localhost:${API_PORT}` },
     url: `${API_URL}/healthz`,
-    stderr: 'ignore' as const,
+    stderr: 'ignore',
     timeout: STARTUP_TIMEOUT_MS,
   },
   {

@@ -28,16 +28,18 @@ export function ListRow({ title, subtitle, value, icon, tone, trailing, onPress 
     <>
       {icon && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={tone === 'error' ? 'errorText' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" color={tone === 'error' ? 'errorText' : 'text'} style={styles.wrapping}>
+            {title}
+          </Text>
+          {value ? (
+            <Text color="textSecondary" style={styles.wrapping}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
-      {value ? (
-        <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing ?? (onPress && <Icon name="forward" size={18} color="textSecondary" />)}
     </>
   );
@@ -54,5 +56,12 @@ export function ListRow({ title, subtitle, value, icon, tone, trailing, onPress 
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that does not fit beside the title moves below it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  wrapping: { flexShrink: 1 },
 });

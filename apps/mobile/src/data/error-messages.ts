@@ -18,7 +18,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
   payload_too_large: 'That file is over 5 MB. Save the page as “HTML only” and try again.',
   athlete_not_found: 'No athlete found',
-  provider_refused: 'The results website is turning our server away.',
+  provider_refused: 'The results website isn’t letting us fetch results right now.',
   provider_unavailable: 'We can’t reach the results website right now.',
   already_following: 'Already following',
   self_follow: 'That’s your own number. You’re always in your list.',

@@ -1,6 +1,7 @@
 import { zAthleteId } from '@saturday-five/shared';
 import { z } from 'zod';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { SecureStorage } from '@/services';
 
@@ -39,15 +40,21 @@ export async function loadSessionStore(secureStorage: SecureStorage) {
     store.setState({ session });
   }
 
+  /** Waits for earlier writes, so that it cannot bring back a session that is being signed out. */
+  function updateSession(getChanges: (session: StoredSession) => Partial<StoredSession>): Promise<void> {
+    return runSerially(async () => {
+      const { session } = store.getState();
+      const updatedSession = session && { ...session, ...getChanges(session) };
+      if (!shallow(session, updatedSession)) await writeSession(updatedSession);
+    });
+  }
+
   return {
     ...store,
     getSession: () => store.getState().session,
     saveSession: (session: StoredSession | null) => runSerially(() => writeSession(session)),
-    /** Waits for earlier writes, so that it cannot bring back a session that is being signed out. */
+    updateSession,
     expireToken: (rejectedToken: string) =>
-      runSerially(async () => {
-        const { session } = store.getState();
-        if (session?.token === rejectedToken) await writeSession({ ...session, token: null });
-      }),
+      updateSession(({ token }) => ({ token: token === rejectedToken ? null : token })),
   };
 }

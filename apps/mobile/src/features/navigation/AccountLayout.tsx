@@ -12,7 +12,8 @@ function AccountStack() {
   usePushMessages();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* Swipe-back from anywhere, the default since iOS 26, would compete with dragging along a chart. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <LiveUpdates />
       <FollowQueueWorker />
       <CelebrationHost />

@@ -70,6 +70,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   bestDate: { backgroundColor: colors.accent },
   day: { lineHeight: 19 },
-  text: { flex: 1 },
-  time: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, minWidth: '42%' },
+  time: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
 }));

@@ -23,11 +23,9 @@ export function useSessionUpkeep(): void {
   const loadedName = athlete && formatAthleteName(athlete);
 
   useEffect(() => {
-    const session = runtime.session.getSession();
-    if (!session) return;
-    const athleteName = loadedName ?? (session.athleteId === athleteId ? session.athleteName : athleteId);
-    if (session.athleteId !== athleteId || session.athleteName !== athleteName) {
-      void runtime.session.saveSession({ ...session, athleteId, athleteName });
-    }
+    void runtime.session.updateSession((session) => ({
+      athleteId,
+      athleteName: loadedName ?? (session.athleteId === athleteId ? session.athleteName : athleteId),
+    }));
   }, [runtime, athleteId, loadedName]);
 }
