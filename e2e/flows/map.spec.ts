@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { expect, getButton, linkAthlete, openTab, test } from '../support/fixtures';
 
-async function dragPointer(page: Page, fromY: number, toY: number) {
-  await page.mouse.move(60, fromY);
+async function dragPointer(page: Page, x: number, fromY: number, toY: number) {
+  await page.mouse.move(x, fromY);
   await page.mouse.down();
-  await page.mouse.move(60, toY, { steps: 12 });
+  await page.mouse.move(x, toY, { steps: 12 });
   await page.mouse.up();
 }
 
@@ -30,9 +30,22 @@ test('the sheet can be dragged open and lowered again from its header', async ({
   await header.hover();
   const restingTop = (await header.boundingBox())!.y;
 
-  await dragPointer(page, restingTop + 30, 100);
+  await dragPointer(page, 60, restingTop + 30, 100);
   await expect(header).toHaveAttribute('aria-expanded', 'true');
 
   await header.click();
   await expect.poll(async () => (await header.boundingBox())?.y).toBeCloseTo(restingTop, -1);
+});
+
+test('a drag that starts on a pin pans the map and selects nothing', async ({ page }) => {
+  await linkAthlete(page, 'A100');
+  await openTab(page, 'Map');
+  const pin = getButton(page, /^Pin: Bushy Park/);
+  await pin.hover();
+  const { x, y } = (await pin.boundingBox())!;
+
+  await dragPointer(page, x + 22, y + 22, y + 122);
+
+  await expect.poll(async () => (await pin.boundingBox())?.y).toBeGreaterThan(y + 50);
+  await expect(getButton(page, 'Event details')).toBeHidden();
 });

@@ -6,7 +6,7 @@ import {
   type Camera,
 } from '@saturday-five/shared';
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -18,6 +18,7 @@ import { PreviewMapGround } from './PreviewMapGround';
 
 const MIN_ZOOM = 1.5;
 const MAX_ZOOM = 18;
+const MAX_TAP_DISTANCE = 8;
 const WHEEL_PIXELS_PER_ZOOM = 300;
 
 /** The browser preview's map: drag to pan, and pinch or scroll to zoom. It has coasts but no streets. */
@@ -30,6 +31,7 @@ export function PreviewMapView({
   ...props
 }: MapViewProps) {
   const [gestureCamera, setGestureCamera] = useState<Camera | null>(null);
+  const pressOriginRef = useRef({ x: 0, y: 0 });
   const camera = gestureCamera ?? props.camera;
   const centre = projectPosition(camera);
   const worldSize = computeWorldSize(camera.zoom);
@@ -63,6 +65,14 @@ export function PreviewMapView({
   return (
     <div
       style={{ position: 'absolute', inset: 0 }}
+      onPointerDownCapture={({ clientX, clientY }) => (pressOriginRef.current = { x: clientX, y: clientY })}
+      // A marker travels with the pointer, so the browser would end a drag that began on it with a click.
+      onClickCapture={(event) => {
+        const { x, y } = pressOriginRef.current;
+        const isDrag =
+          event.detail > 0 && Math.hypot(event.clientX - x, event.clientY - y) > MAX_TAP_DISTANCE;
+        if (isDrag) event.stopPropagation();
+      }}
       onWheel={({ deltaY }) => onCameraChange(moveCamera(0, 0, -deltaY / WHEEL_PIXELS_PER_ZOOM))}
     >
       <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
