@@ -14,6 +14,7 @@ import (
 	"saturdayfive/server/api"
 	"saturdayfive/server/internal/apptest"
 	"saturdayfive/server/internal/athletesync/syncfixture"
+	"saturdayfive/server/internal/propertytest"
 	"saturdayfive/server/internal/provider"
 )
 
@@ -167,7 +168,7 @@ func TestPBMatchesAReferenceImplementationInHistoryAndFollows(t *testing.T) {
 	client := server.Link("A100")
 	postFollow(client, "A300").RequireStatus(http.StatusCreated)
 
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		results := make([]provider.Result, rapid.IntRange(1, 8).Draw(t, "resultCount"))
 		bestBySeries := map[bool]provider.Result{}
 		for index := range results {

@@ -8,6 +8,7 @@ import (
 
 	"saturdayfive/server/internal/athletesync"
 	. "saturdayfive/server/internal/athletesync/syncfixture"
+	"saturdayfive/server/internal/propertytest"
 	"saturdayfive/server/internal/provider"
 )
 
@@ -78,7 +79,7 @@ func TestDerivationsIgnoreResultOrder(t *testing.T) {
 			TimeSeconds: rapid.IntRange(500, 5000).Draw(t, "timeSeconds"),
 		}
 	})
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		getKey := func(result provider.Result) string { return result.EventSlug + result.RunDate.String() }
 		history := provider.History{Results: rapid.SliceOfDistinct(resultGenerator, getKey).Draw(t, "results")}
 		shuffled := provider.History{Results: rapid.Permutation(history.Results).Draw(t, "shuffled")}

@@ -6,10 +6,12 @@ import (
 	"time"
 
 	"pgregory.net/rapid"
+
+	"saturdayfive/server/internal/propertytest"
 )
 
 func TestParseAthleteIDDropsLeadingZeros(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		number, width := rapid.IntRange(0, 999_999_999).Draw(t, "number"), rapid.IntRange(1, 9).Draw(t, "width")
 
 		athleteID, err := ParseAthleteID(fmt.Sprintf("A%0*d", width, number))
@@ -29,7 +31,7 @@ func TestParseAthleteIDRejectsOtherText(t *testing.T) {
 }
 
 func TestResultIDRoundTrips(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		expected := ResultKey{
 			AthleteID: rapid.StringMatching(`A[1-9]\d{0,8}`).Draw(t, "athleteID"),
 			RunDate:   time.Date(2004, time.October, rapid.IntRange(2, 20_000).Draw(t, "day"), 0, 0, 0, 0, time.UTC),

@@ -50,7 +50,7 @@ func (s *Scheduler) runPass(ctx context.Context, isStart bool) error {
 	if err != nil || len(athletes) == 0 {
 		return err
 	}
-	s.logger.Info("athlete pass started", "due_count", len(athletes))
+	s.logger.Info("athlete pass started", "dueCount", len(athletes))
 	failureCount := 0
 	for _, athlete := range athletes {
 		err := s.athletes.Poll(ctx, athlete.id, athlete.attemptCount)

@@ -9,6 +9,7 @@ import (
 	"pgregory.net/rapid"
 
 	"saturdayfive/server/internal/athletesync/syncfixture"
+	"saturdayfive/server/internal/propertytest"
 )
 
 func mustLoadLocation(name string) *time.Location {
@@ -84,7 +85,7 @@ func TestRetryDelayDoublesUpToTheNextRegularCheck(t *testing.T) {
 }
 
 func TestNextCheckFollowsTheAttemptWithinADay(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		timeZones := []string{"Europe/London", "Australia/Lord_Howe", "Pacific/Chatham", "America/St_Johns", "Pacific/Honolulu"}
 		attemptedAt := time.Unix(rapid.Int64Range(1.7e9, 1.9e9).Draw(t, "attemptedAt"), 0)
 		dueAt := computeDueTime(pollingState{

@@ -4,26 +4,25 @@ package testdb
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
+	"errors"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"os"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"saturdayfive/server/internal/store"
-	"saturdayfive/server/migrations"
 )
 
 const (
 	defaultServerURL = "postgres://localhost:5432/postgres"
 	// Parallel test packages share PostgreSQL's default limit of 100 connections.
 	poolSize = "4"
+
+	terminateSQL = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
 )
 
 // New returns a pool on a new database, which is dropped when the test ends.
@@ -46,16 +45,13 @@ func Open(t testing.TB, databaseURL string) *pgxpool.Pool {
 // NewURL returns the address of a new database, which is dropped when the test ends.
 func NewURL(t testing.TB) string {
 	t.Helper()
-	templateName, err := ensureTemplate()
-	if err != nil {
-		t.Fatalf("tests need PostgreSQL; start it or set DATABASE_URL (default %s): %v", defaultServerURL, err)
-	}
 	name := "saturday_five_test_" + strings.ToLower(rand.Text())
-	if err := executeOnServer("CREATE DATABASE " + name + " TEMPLATE " + templateName); err != nil {
-		t.Fatalf("create database %s: %v", name, err)
+	if err := executeOnServer("CREATE DATABASE " + name); err != nil {
+		t.Fatalf("tests need PostgreSQL and a role with CREATEDB; start it or set DATABASE_URL (default %s): %v", defaultServerURL, err)
 	}
 	t.Cleanup(func() {
-		if err := executeOnServer("DROP DATABASE " + name + " WITH (FORCE)"); err != nil {
+		// WITH (FORCE) fails for a role that is not a superuser while autovacuum is in the database.
+		if err := errors.Join(executeOnServer(terminateSQL, name), executeOnServer("DROP DATABASE "+name)); err != nil {
 			t.Errorf("drop database %s: %v", name, err)
 		}
 	})
@@ -63,6 +59,11 @@ func NewURL(t testing.TB) string {
 	if err != nil {
 		t.Fatal(err)
 	}
+	pool, err := store.OpenMigrated(t.Context(), databaseURL)
+	if err != nil {
+		t.Fatal(err)
+	}
+	pool.Close()
 	return databaseURL
 }
 
@@ -70,7 +71,7 @@ func NewURL(t testing.TB) string {
 func TerminateConnections(t testing.TB, pool *pgxpool.Pool) {
 	t.Helper()
 	name := pool.Config().ConnConfig.Database
-	if err := executeOnServer("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1", name); err != nil {
+	if err := executeOnServer(terminateSQL, name); err != nil {
 		t.Fatalf("terminate connections to %s: %v", name, err)
 	}
 }
@@ -116,65 +117,4 @@ func executeOnServer(statement string, arguments ...any) error {
 	defer conn.Close(ctx)
 	_, err = conn.Exec(ctx, statement, arguments...)
 	return err
-}
-
-// ensureTemplate names the template after the content of the migrations, so that test processes share it.
-var ensureTemplate = sync.OnceValues(func() (string, error) {
-	ctx := context.Background()
-	digest, err := hashMigrations()
-	if err != nil {
-		return "", err
-	}
-	name := "saturday_five_template_" + digest
-	conn, err := pgx.Connect(ctx, getServerURL())
-	if err != nil {
-		return "", err
-	}
-	defer conn.Close(ctx) // Releases the advisory lock.
-	if _, err := conn.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", name); err != nil {
-		return "", err
-	}
-	var exists bool
-	err = conn.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
-	if err != nil || exists {
-		return name, err
-	}
-	return name, createTemplate(ctx, name)
-})
-
-// createTemplate migrates under a temporary name, so that an interrupted run leaves no partial template.
-func createTemplate(ctx context.Context, name string) error {
-	temporaryName := name + "_partial"
-	if err := executeOnServer("DROP DATABASE IF EXISTS " + temporaryName); err != nil {
-		return err
-	}
-	if err := executeOnServer("CREATE DATABASE " + temporaryName); err != nil {
-		return err
-	}
-	databaseURL, err := buildDatabaseURL(temporaryName)
-	if err != nil {
-		return err
-	}
-	pool, err := store.OpenMigrated(ctx, databaseURL)
-	if err != nil {
-		return err
-	}
-	pool.Close()
-	return executeOnServer("ALTER DATABASE " + temporaryName + " RENAME TO " + name)
-}
-
-func hashMigrations() (string, error) {
-	names, err := fs.Glob(migrations.Files, "*.up.sql")
-	if err != nil {
-		return "", err
-	}
-	digest := sha256.New()
-	for _, name := range names {
-		content, err := migrations.Files.ReadFile(name)
-		if err != nil {
-			return "", err
-		}
-		digest.Write(content)
-	}
-	return fmt.Sprintf("%x", digest.Sum(nil)[:8]), nil
 }
