@@ -3,6 +3,7 @@ package main
 import (
 	"encoding/json"
 	"maps"
+	"net/http"
 	"os"
 	"path/filepath"
 	"slices"
@@ -13,9 +14,6 @@ import (
 
 	"saturdayfive/server/api"
 	"saturdayfive/server/internal/athletesync/syncfixture"
-	"saturdayfive/server/internal/provider"
-	"saturdayfive/server/internal/provider/parser"
-	"saturdayfive/server/internal/provider/providertest"
 )
 
 type personalBest struct {
@@ -49,21 +47,13 @@ func (c *corpus) checkAthletePage(t *testing.T, name string, expected json.RawMe
 		assertMatchesJSON(t, expected, computeHistoryFacts(athlete, results))
 		return
 	}
-	summary := c.readFile(t, name)
-	if counterpart == nil {
-		counterpart = renderEmptyHistory(t, summary, corpusID)
-	}
-	athleteID := c.signIn(t, c.publishAthlete(corpusID, counterpart, summary)).ID
+	athleteID := c.signIn(t, c.publishAthlete(corpusID, counterpart, c.readFile(t, name))).ID
 	athlete := readAPI[api.Athlete](t, c, "/athletes/"+athleteID)
 	assertMatchesJSON(t, expected, summaryFacts{athlete.FirstName, athlete.LastNameInitial, athlete.VolunteerCount})
-}
-
-// renderEmptyHistory returns a history page under the summary's name, since a link needs a history.
-func renderEmptyHistory(t *testing.T, summaryPage []byte, athleteID string) []byte {
-	t.Helper()
-	summary, err := parser.ParseSummary(summaryPage, athleteID)
-	syncfixture.RequireNoError(t, err)
-	return []byte(providertest.RenderHistoryPage(provider.History{Athlete: summary.Athlete}))
+	if counterpart == nil {
+		problem := callAPI[api.Problem](t, c, http.MethodGet, "/athletes/"+athleteID+"/results", "", http.StatusServiceUnavailable)
+		syncfixture.AssertEqual(t, api.ProblemCodeProviderUnavailable, problem.Code)
+	}
 }
 
 func computeHistoryFacts(athlete api.Athlete, results []api.Result) historyFacts {

@@ -74,7 +74,7 @@ func (c *corpus) readFile(t *testing.T, name string) []byte {
 	return content
 }
 
-// publishAthlete serves the pages of corpusID under a new number, which it returns. summary can be nil.
+// publishAthlete serves the pages of corpusID under a new number, which it returns. Either page can be nil.
 func (c *corpus) publishAthlete(corpusID string, history, summary []byte) (athleteID string) {
 	c.athleteCount++
 	number := fmt.Sprint(c.athleteCount)

@@ -1,6 +1,7 @@
 package athletesync
 
 import (
+	"cmp"
 	"context"
 	"errors"
 
@@ -44,6 +45,8 @@ func (s *Service) runAttempt(ctx context.Context, held lease, state syncState, f
 	fetched, err := fetch(ctx, held.athleteID, state)
 	if err == nil {
 		err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return s.savePages(ctx, tx, held, state, fetched) })
+	} else if fetched.summary != nil && state.LastSyncedAt == nil {
+		err = cmp.Or(s.saveSummaryOnly(ctx, *fetched.summary), err)
 	}
 	if err == nil {
 		return nil

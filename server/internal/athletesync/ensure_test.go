@@ -84,7 +84,7 @@ func TestAnotherReplicaReceivesTheFailureOfTheSharedFetch(t *testing.T) {
 
 	assertErrorIs(t, <-first, provider.ErrNotFound)
 	assertErrorIs(t, <-second, provider.ErrNotFound)
-	AssertEqual(t, firstSyncRequests[:1], f.Provider.TakeRequests())
+	AssertEqual(t, firstSyncRequests, f.Provider.TakeRequests())
 }
 
 func TestFetchContinuesAfterItsCallerDisconnects(t *testing.T) {

@@ -3,6 +3,7 @@ package athletesync
 import (
 	"context"
 	"errors"
+	"fmt"
 	"slices"
 	"time"
 
@@ -14,7 +15,7 @@ import (
 const maxHistoryAge = 20 * time.Hour
 
 // pages holds what one attempt fetched. history is nil when summary shows that the stored results are
-// current, and summary is nil when its request failed.
+// current, and summary is nil when its request failed. A failed attempt can still have a summary.
 type pages struct {
 	history *provider.History
 	summary *provider.Summary
@@ -23,8 +24,11 @@ type pages struct {
 type fetchFunc func(ctx context.Context, athleteID string, state syncState) (pages, error)
 
 // fetchAllPages requests the history first, because the attempt succeeds without the summary.
-func (s *Service) fetchAllPages(ctx context.Context, athleteID string) (pages, error) {
+func (s *Service) fetchAllPages(ctx context.Context, athleteID string, state syncState) (pages, error) {
 	history, err := s.provider.FetchHistory(ctx, athleteID)
+	if errors.Is(err, provider.ErrNotFound) && state.LastSyncedAt == nil {
+		return s.fetchSummaryWithoutHistory(ctx, athleteID)
+	}
 	if err != nil {
 		return pages{}, err
 	}
@@ -36,10 +40,20 @@ func (s *Service) fetchAllPages(ctx context.Context, athleteID string) (pages, e
 	return pages{history: &history, summary: &summary}, nil
 }
 
+// fetchSummaryWithoutHistory tells an unknown number from an athlete who lacks only the history page.
+// It always returns an error, since the attempt has no results.
+func (s *Service) fetchSummaryWithoutHistory(ctx context.Context, athleteID string) (pages, error) {
+	summary, err := s.provider.FetchSummary(ctx, athleteID)
+	if err != nil {
+		return pages{}, err
+	}
+	return pages{summary: &summary}, fmt.Errorf("%w: the athlete has a summary page but no history page", provider.ErrUnrecognised)
+}
+
 // fetchChangedPages requests the small summary first, and the history only when it can differ from the stored one.
 func (s *Service) fetchChangedPages(ctx context.Context, athleteID string, state syncState) (pages, error) {
 	if state.LastSyncedAt == nil || s.isOlderThan(state.HistoryFetchedAt, maxHistoryAge) {
-		return s.fetchAllPages(ctx, athleteID)
+		return s.fetchAllPages(ctx, athleteID, state)
 	}
 	var fetched pages
 	summary, err := s.provider.FetchSummary(ctx, athleteID)

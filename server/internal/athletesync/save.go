@@ -58,6 +58,23 @@ func (s *Service) savePages(ctx context.Context, tx pgx.Tx, held lease, state sy
 	return publishAthlete(ctx, tx, held.athleteID)
 }
 
+// saveSummaryOnly stores the name and volunteer count of an athlete whose results remain unavailable.
+func (s *Service) saveSummaryOnly(ctx context.Context, summary provider.Summary) error {
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		err := store.New(tx).UpsertAthleteWithoutHistory(ctx, store.UpsertAthleteWithoutHistoryParams{
+			ID:              summary.Athlete.ID,
+			FirstName:       summary.Athlete.FirstName,
+			LastNameInitial: summary.Athlete.LastNameInitial,
+			IsJunior:        isJuniorAthlete(summary.Athlete.AgeCategory, nil),
+			VolunteerCount:  countVolunteerDays(summary),
+		})
+		if err != nil {
+			return err
+		}
+		return publishAthlete(ctx, tx, summary.Athlete.ID)
+	})
+}
+
 // resolveEvents spares the most common attempt, an unchanged summary, from locking the catalogue.
 func resolveEvents(ctx context.Context, tx pgx.Tx, results []provider.Result, roles []provider.VolunteerRole) (map[string]string, error) {
 	if len(results) == 0 && len(roles) == 0 {

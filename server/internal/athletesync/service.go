@@ -95,10 +95,10 @@ func (s *Service) runFirstSync(athleteID string, attemptCount int) error {
 	ctx, cancel := context.WithTimeout(s.lifetime, firstSyncTimeout)
 	defer cancel()
 	fetchDeadline := time.Now().Add(firstFetchTimeout)
-	err := s.syncIfDue(ctx, athleteID, hasAttemptCount(attemptCount), func(ctx context.Context, athleteID string, _ syncState) (pages, error) {
+	err := s.syncIfDue(ctx, athleteID, hasAttemptCount(attemptCount), func(ctx context.Context, athleteID string, state syncState) (pages, error) {
 		ctx, cancel := context.WithDeadline(ctx, fetchDeadline)
 		defer cancel()
-		return s.fetchAllPages(ctx, athleteID)
+		return s.fetchAllPages(ctx, athleteID, state)
 	})
 	if errors.Is(err, context.DeadlineExceeded) {
 		return fmt.Errorf("%w: first sync timed out", provider.ErrUnavailable)
@@ -110,9 +110,7 @@ func (s *Service) runFirstSync(athleteID string, attemptCount int) error {
 // A provider failure is stored as the athlete's provider status, and returned.
 func (s *Service) Sync(ctx context.Context, athleteID string) error {
 	isAlwaysDue := func(syncState) bool { return true }
-	return s.syncIfDue(ctx, athleteID, isAlwaysDue, func(ctx context.Context, athleteID string, _ syncState) (pages, error) {
-		return s.fetchAllPages(ctx, athleteID)
-	})
+	return s.syncIfDue(ctx, athleteID, isAlwaysDue, s.fetchAllPages)
 }
 
 // Poll checks athleteID for changes at background priority. attemptCount is the stored count from which the

@@ -16,7 +16,8 @@ import (
 	"saturdayfive/server/internal/store"
 )
 
-// Athlete has a nil LastSyncedAt while it is unverified: neither fetched nor imported.
+// Athlete has a nil LastSyncedAt until a history is fetched or imported. Until then it has a name if the
+// provider has served its summary, and is otherwise unverified.
 type Athlete = store.AccountAthlete
 
 // Syncer copies histories from the provider into the database.
@@ -44,7 +45,9 @@ func (s *Service) GetAthlete(ctx context.Context, userID uuid.UUID, athleteID st
 		return Athlete{}, fmt.Errorf("read link and follows: %w", err)
 	}
 	if !isLinkedOrFollowed {
-		return s.getAthleteWithHistory(ctx, userID, athleteID)
+		if err := s.EnsureAthlete(ctx, userID, athleteID, false); err != nil {
+			return Athlete{}, err
+		}
 	}
 	athlete, err := s.readAthlete(ctx, userID, athleteID)
 	if err == nil {
@@ -65,7 +68,7 @@ func (s *Service) EnsureAthlete(ctx context.Context, userID uuid.UUID, athleteID
 	if err != nil || athlete.LastSyncedAt != nil {
 		return err
 	}
-	fetchError := s.fetchHistory(ctx, athleteID)
+	fetchError := s.verifyAthlete(ctx, athleteID)
 	code := domain.GetCode(fetchError)
 	if !allowUnverified || (code != domain.CodeProviderRefused && code != domain.CodeProviderUnavailable) {
 		return fetchError
@@ -89,8 +92,16 @@ func (s *Service) getAthleteWithHistory(ctx context.Context, userID uuid.UUID, a
 		s.RefreshIfStale(athlete)
 		return athlete, nil
 	}
-	if err := s.fetchHistory(ctx, athleteID); err != nil {
-		return Athlete{}, err
+	if athlete.FirstName != "" {
+		// The history page was missing, and asking again would take two requests on every read.
+		s.RefreshIfStale(athlete)
+		if athlete.ProviderStatus == string(provider.StatusRefused) {
+			return Athlete{}, convertProviderError(provider.ErrRefused, athleteID)
+		}
+		return Athlete{}, convertProviderError(provider.ErrUnavailable, athleteID)
+	}
+	if err := s.syncer.EnsureStored(ctx, athleteID); err != nil {
+		return Athlete{}, convertProviderError(err, athleteID)
 	}
 	athlete, err = s.readAthlete(ctx, userID, athleteID)
 	if err == nil && athlete.LastSyncedAt == nil {
@@ -111,8 +122,20 @@ func (s *Service) readAthlete(ctx context.Context, userID uuid.UUID, athleteID s
 	return athlete, nil
 }
 
-func (s *Service) fetchHistory(ctx context.Context, athleteID string) error {
-	err := s.syncer.EnsureStored(ctx, athleteID)
+// verifyAthlete returns nil once the provider has confirmed that athleteID exists, with or without a history.
+func (s *Service) verifyAthlete(ctx context.Context, athleteID string) error {
+	queries := store.New(s.pool)
+	if isVerified, err := queries.IsAthleteVerified(ctx, athleteID); err != nil || isVerified {
+		return err
+	}
+	fetchError := s.syncer.EnsureStored(ctx, athleteID)
+	if isVerified, err := queries.IsAthleteVerified(ctx, athleteID); err != nil || isVerified {
+		return err
+	}
+	return convertProviderError(fetchError, athleteID)
+}
+
+func convertProviderError(err error, athleteID string) error {
 	switch {
 	case errors.Is(err, provider.ErrNotFound):
 		return domain.Errorf(domain.CodeAthleteNotFound, "the provider has no athlete %s", athleteID)

@@ -145,19 +145,23 @@ func (p *Provider) FetchHistory(ctx context.Context, athleteID string) (provider
 	for index := range results {
 		results[index].GenderPosition = nil
 	}
-	header := provider.Athlete{ID: athleteID, FirstName: "Alex", LastNameInitial: "E", AgeCategory: athlete.AgeCategory}
-	return provider.History{Athlete: header, Results: results}, nil
+	return provider.History{Athlete: buildHeader(athleteID, athlete), Results: results}, nil
 }
 
 // FetchSummary returns the totals and the latest 10 results.
 func (p *Provider) FetchSummary(ctx context.Context, athleteID string) (provider.Summary, error) {
 	athlete, err := p.handleRequest(ctx, SummaryPage, athleteID)
 	return provider.Summary{
+		Athlete:              buildHeader(athleteID, athlete),
 		ResultCount:          len(athlete.Results),
 		RecentResults:        athlete.Results[max(0, len(athlete.Results)-summaryResultLimit):],
 		VolunteerCreditCount: athlete.VolunteerCreditCount,
 		VolunteerRoles:       athlete.VolunteerRoles,
 	}, err
+}
+
+func buildHeader(athleteID string, athlete Athlete) provider.Athlete {
+	return provider.Athlete{ID: athleteID, FirstName: "Alex", LastNameInitial: "E", AgeCategory: athlete.AgeCategory}
 }
 
 func (p *Provider) handleRequest(ctx context.Context, page Page, athleteID string) (Athlete, error) {

@@ -57,6 +57,16 @@ SET first_name = excluded.first_name,
     run_count = excluded.run_count,
     junior_run_count = excluded.junior_run_count;
 
+-- name: UpsertAthleteWithoutHistory :exec
+INSERT INTO athletes AS stored (id, first_name, last_name_initial, is_junior, volunteer_count, provider_status)
+VALUES ($1, $2, $3, $4, $5, 'unavailable')
+ON CONFLICT (id) DO UPDATE
+SET first_name = excluded.first_name,
+    last_name_initial = excluded.last_name_initial,
+    is_junior = excluded.is_junior,
+    volunteer_count = excluded.volunteer_count
+WHERE stored.last_synced_at IS NULL;
+
 -- name: MarkAthleteSynced :exec
 UPDATE athletes
 SET last_synced_at = sqlc.arg(synced_at)::timestamptz,

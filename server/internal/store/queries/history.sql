@@ -8,6 +8,9 @@ SELECT EXISTS (
     SELECT 1 FROM follows f WHERE f.user_id = @user_id AND f.athlete_id = @athlete_id
 );
 
+-- name: IsAthleteVerified :one
+SELECT EXISTS (SELECT FROM athletes WHERE id = $1 AND (last_synced_at IS NOT NULL OR first_name <> ''));
+
 -- name: InsertUnverifiedAthlete :exec
 INSERT INTO athletes (id, provider_status) VALUES (@id, @provider_status) ON CONFLICT DO NOTHING;
 
