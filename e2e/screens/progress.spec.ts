@@ -86,6 +86,6 @@ test('Progress while loading and after an error', async ({ page }) => {
 
 test('The trend card with one result', async ({ page }) => {
   await linkAthlete(page, 'A101');
-  await getButton(page, /^Progress\./).evaluate((card) => card.scrollIntoView());
+  await getButton(page, /^Progress\./).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trend-card-one-result');
 });

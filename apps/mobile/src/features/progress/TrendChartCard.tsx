@@ -48,7 +48,7 @@ function Readout({ point, model, description }: ReadoutProps) {
           ) : (
             <View style={styles.average}>
               <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                Avg of {point.windowSize}
+                Avg
               </Text>
               <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {formatValue(average)}

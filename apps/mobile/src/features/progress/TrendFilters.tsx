@@ -1,6 +1,6 @@
 import { TREND_RANGES, type Series, type TrendMetric, type TrendRange } from '@saturday-five/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FilterChip, SegmentedControl } from '@/components';
 import { spacing } from '@/theme';
@@ -55,7 +55,14 @@ export function TrendFilters(props: TrendFiltersProps) {
         value={props.range}
         onChange={props.onRangeChange}
       />
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
         {availableSeries.length > 1 && (
           <ChipGroup
             values={availableSeries}
@@ -71,13 +78,14 @@ export function TrendFilters(props: TrendFiltersProps) {
           onChange={props.onMetricChange}
         />
         {props.children}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  scroller: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   group: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -18,7 +18,7 @@ import { useToday } from '@/runtime';
 
 import { buildTrendChartModel } from './trend-chart-model';
 
-export interface ProgressChoices {
+interface ProgressChoices {
   range?: TrendRange;
   series?: Series;
   metric?: TrendMetric;
