@@ -65,6 +65,10 @@ describe('computeMilestoneProgress', () => {
     expect(first?.medals.map(({ threshold }) => threshold)).toEqual([11, 21, 50, 100, 250]);
   });
 
+  test('volunteer comes first for an athlete who only volunteers', () => {
+    expect(computeProgress([], { volunteerCount: 1 })[0]?.category).toBe('volunteer');
+  });
+
   test('there is no estimate beyond the last threshold', () => {
     expect(computeCategory('run', buildWeeklyResults(1000)).estimatedDate).toBeNull();
   });

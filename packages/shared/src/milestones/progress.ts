@@ -26,9 +26,15 @@ export interface MilestoneProgress {
   estimatedDate: CalendarDate | null;
 }
 
-const ADULT_CATEGORIES = ['run', 'volunteer', 'walk', 'jog'] as const;
+function orderCategories({ athlete, results }: MilestoneInput): MilestoneCategory[] {
+  if (athlete.isJunior) return ['junior', 'run', 'volunteer', 'walk', 'jog'];
+  if (results.length === 0 && athlete.volunteerCount > 0)
+    return ['volunteer', 'run', 'walk', 'jog', 'junior'];
+  return ['run', 'volunteer', 'walk', 'jog', 'junior'];
+}
 
-function tallyCategories({ athlete, results, definitions }: MilestoneInput) {
+function tallyCategories(input: MilestoneInput) {
+  const { athlete, results, definitions } = input;
   const resultsByCategory: Record<MilestoneCategory, Result[]> = {
     run: [],
     walk: [],
@@ -41,10 +47,7 @@ function tallyCategories({ athlete, results, definitions }: MilestoneInput) {
     if (result.activityType !== 'run') resultsByCategory[result.activityType].push(result);
   }
 
-  const categories: MilestoneCategory[] = athlete.isJunior
-    ? ['junior', ...ADULT_CATEGORIES]
-    : [...ADULT_CATEGORIES, 'junior'];
-  return categories.map((category) => {
+  return orderCategories(input).map((category) => {
     const countedResults = resultsByCategory[category];
     const isVolunteer = category === 'volunteer';
     const dates = isVolunteer ? athlete.volunteerDates : countedResults.map((result) => result.runDate);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing, Text } from '@/components';
@@ -6,8 +6,8 @@ import { spacing, type TextVariant } from '@/theme';
 
 interface RingSummaryProps {
   fraction: number;
-  /** Shown inside the ring. */
-  value: string;
+  /** Shown inside the ring: a figure, or an element in its place. */
+  value: string | ReactElement;
   overline?: string;
   title: string;
   subtitle: string;
@@ -24,9 +24,13 @@ export function RingSummary({ fraction, value, overline, title, subtitle, traili
   return (
     <View style={styles.summary}>
       <ProgressRing fraction={fraction} size={76}>
-        <Text variant={getValueVariant(value)} maxFontSizeMultiplier={1.2}>
-          {value}
-        </Text>
+        {typeof value === 'string' ? (
+          <Text variant={getValueVariant(value)} maxFontSizeMultiplier={1.2}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
       </ProgressRing>
       <View style={styles.text}>
         {overline ? <Text variant="label">{overline}</Text> : null}

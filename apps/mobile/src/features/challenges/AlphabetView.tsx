@@ -54,7 +54,7 @@ export function AlphabetView({ athleteId, results }: { athleteId: string; result
     ? `Nearest new letter: ${nearest.letter}, ${nearest.distance}`
     : newestCell
       ? `Newest letter: ${newestCell.letter}, at ${newestCell.results[0].eventShortName}`
-      : 'The first finish fills the first letter';
+      : 'One finish earns the first letter';
   const selectedCell = cells.find(({ letter }) => letter === selectedLetter);
   const closeSheet = () => setSelectedLetter(undefined);
 

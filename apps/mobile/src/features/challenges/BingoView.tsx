@@ -60,7 +60,7 @@ export function BingoView({ results }: { results: readonly Result[] }) {
   const newestResult = newestCell?.results[0];
   const hint = newestResult
     ? `${formatDuration(newestResult.timeSeconds)} on ${formatRecentDate(newestResult.runDate, today)} filled ${padTwoDigits(newestCell.second)}`
-    : 'The first finish fills the first second';
+    : 'One finish gets the card started';
   const missingSeconds = cells
     .filter((cell) => !isCellFilled(cell))
     .map(({ second }) => padTwoDigits(second));

@@ -25,19 +25,18 @@ export function ChallengeSummary({
 }: ChallengeSummaryProps) {
   const percentage = `${Math.round((100 * filledCount) / totalCount)}%`;
   const finalResult = filledCount === totalCount ? newestResult : undefined;
-  const overline = finalResult && `${name} complete`;
+  const spokenName = finalResult ? `${name} complete` : name;
   const subtitle = finalResult
     ? `Finished on ${formatDate(finalResult.runDate, 'medium')} at ${finalResult.eventShortName}`
     : hint;
   return (
-    <Card tone="accent" label={`${overline ?? name}: ${countText}, ${percentage}. ${subtitle}`}>
+    <Card tone="accent" label={`${spokenName}: ${countText}, ${percentage}. ${subtitle}`}>
       <RingSummary
         fraction={filledCount / totalCount}
-        value={percentage}
-        overline={overline}
+        value={finalResult ? <IconDisc icon="trophy" tone="accent" size={52} /> : percentage}
+        overline={finalResult && `${percentage} complete`}
         title={countText}
         subtitle={subtitle}
-        trailing={finalResult && <IconDisc icon="trophy" tone="accent" />}
       />
     </Card>
   );

@@ -60,9 +60,7 @@ export function ActivityTypePicker({ result }: { result: Result }) {
           icon={isOnline ? 'warning' : 'offline'}
           title={describeFailure(mutation.variables)}
           message={
-            isOnline
-              ? `${describeError(mutation.error)} Tap to retry.`
-              : 'You’re offline. Tap to retry once you’re back.'
+            isOnline ? describeError(mutation.error) : 'You’re offline. Tap to retry once you’re back.'
           }
           actionIcon="refresh"
           onPress={() => mutation.mutate(mutation.variables)}
