@@ -17,6 +17,8 @@ export function ScrollScreen({ children, refreshedQueries = [], ...header }: Scr
   return (
     <Screen {...header}>
       <ScrollView
+        // Otherwise the first tap in a SearchPicker rendered among the children only closes the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, useContentPadding()]}
         refreshControl={useRefreshControl(refreshedQueries)}
       >

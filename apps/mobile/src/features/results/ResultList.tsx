@@ -64,6 +64,7 @@ export function ResultList({ athleteId, header }: ResultListProps) {
   return (
     <FlashList
       testID="result-list"
+      keyboardShouldPersistTaps="handled"
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
