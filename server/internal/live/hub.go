@@ -9,11 +9,16 @@ import (
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"saturdayfive/server/internal/domain"
 )
 
 // CloseUnauthorized is the close code for an expired token or a deleted account.
 // After any other code the client reconnects and reads its data again.
 const CloseUnauthorized = 4401
+
+// Far more than one account's devices, with the sockets that a change of network leaves open until pongTimeout.
+const maxAccountSocketCount = 20
 
 // Hub routes the messages of all replicas to the sockets of this one. It holds sockets only while it
 // listens, so an open socket has missed no message.
@@ -43,25 +48,28 @@ func NewHub(pool *pgxpool.Pool, now func() time.Time, logger *slog.Logger) *Hub 
 // addClient waits until the hub listens. The caller must pass the client to removeClient.
 func (h *Hub) addClient(ctx context.Context, userID uuid.UUID) (*client, error) {
 	for {
-		added, listening := h.addClientIfListening(userID)
-		if added != nil {
-			return added, nil
+		added, listening, err := h.addClientIfListening(userID)
+		if listening == nil {
+			return added, err
 		}
 		select {
 		case <-listening:
 		case <-ctx.Done():
-			return nil, ctx.Err()
+			return nil, domain.WrapError(domain.CodeServiceUnavailable, "live updates have no database connection", ctx.Err())
 		}
 	}
 }
 
-func (h *Hub) addClientIfListening(userID uuid.UUID) (added *client, listening <-chan struct{}) {
+func (h *Hub) addClientIfListening(userID uuid.UUID) (added *client, listening <-chan struct{}, err error) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	select {
 	case <-h.listening:
 	default:
-		return nil, h.listening
+		return nil, h.listening, nil
+	}
+	if len(h.clients[userID]) >= maxAccountSocketCount {
+		return nil, nil, domain.Errorf(domain.CodeRateLimited, "an account can have at most %d open sockets", maxAccountSocketCount)
 	}
 	added = newClient(userID)
 	if h.clients[userID] == nil {
@@ -69,7 +77,7 @@ func (h *Hub) addClientIfListening(userID uuid.UUID) (added *client, listening <
 	}
 	h.clients[userID][added] = struct{}{}
 	h.sockets.Add(1)
-	return added, nil
+	return added, nil, nil
 }
 
 func (h *Hub) removeClient(removed *client) {

@@ -32,7 +32,7 @@ func (h *Hub) Serve(w http.ResponseWriter, r *http.Request, userID uuid.UUID, to
 	// Registering before the upgrade guarantees that a client misses nothing after its open event.
 	queue, err := h.addClient(waitCtx, userID)
 	if err != nil {
-		return domain.WrapError(domain.CodeServiceUnavailable, "live updates have no database connection", err)
+		return err
 	}
 
 	var handshakeError error
