@@ -68,6 +68,21 @@ func TestConnectionsDroppedUnderLoadLoseNoAcknowledgedWrite(t *testing.T) {
 	}
 }
 
+func TestBlockedQueryGives503AtTheRequestTimeout(t *testing.T) {
+	server := apptest.Start(t, nil)
+	client := server.Link("A100")
+	tx, err := server.Pool.Begin(t.Context())
+	requireNoError(t, err)
+	_, err = tx.Exec(t.Context(), "LOCK TABLE follows")
+	requireNoError(t, err)
+
+	response := client.Get("/follows")
+
+	requireNoError(t, tx.Rollback(t.Context()))
+	assertEqual(t, "the request timed out", response.RequireProblem(http.StatusServiceUnavailable, api.ProblemCodeServiceUnavailable))
+	client.Get("/follows").RequireStatus(http.StatusOK)
+}
+
 func TestShutdownLetsARequestInProgressFinish(t *testing.T) {
 	server := apptest.Start(t, nil)
 	blocked, release := server.Provider.BlockRequests()
