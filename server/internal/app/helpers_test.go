@@ -75,6 +75,10 @@ func postFollow(client *apptest.Client, athleteID string) apptest.Response {
 	return client.Send(http.MethodPost, "/follows", jsonObject{"athleteId": athleteID})
 }
 
+func followUnverified(client *apptest.Client, athleteID string) {
+	client.Send(http.MethodPost, "/follows", jsonObject{"athleteId": athleteID, "allowUnverified": true}).RequireStatus(http.StatusCreated)
+}
+
 func listFollows(client *apptest.Client) []api.Follow {
 	return apptest.Decode[api.FollowList](client.Get("/follows"), http.StatusOK).Follows
 }

@@ -56,10 +56,10 @@ func TestImportOfAnUnfetchedAthleteRevealsNothingToOthers(t *testing.T) {
 	server := apptest.Start(t, nil)
 	importer, other := server.Link("A100"), server.Link("A100")
 	failProvider(server, provider.ErrRefused)
+	followUnverified(importer, "A300")
 
 	uploadPage(importer, "A300", newerPage).RequireStatus(http.StatusOK)
 
-	postFollow(importer, "A300").RequireStatus(http.StatusCreated)
 	for _, response := range []apptest.Response{other.Get("/athletes/A300"), other.Get("/athletes/A300/results"), postFollow(other, "A300")} {
 		response.RequireProblem(http.StatusServiceUnavailable, api.ProblemCodeProviderRefused)
 	}

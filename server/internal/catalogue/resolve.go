@@ -9,6 +9,8 @@ import (
 	"regexp"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"saturdayfive/server/internal/provider"
 	"saturdayfive/server/internal/store"
 )
@@ -37,13 +39,13 @@ func ResolveEvents(ctx context.Context, tx store.DBTX, results []provider.Result
 	})
 }
 
-// ResolveImportedEvents is ResolveEvents for an uploaded page, whose text its uploader controls. The id of a
-// new event is a hash of that text and the event does not own its slug, so no other history shows the text.
-func ResolveImportedEvents(ctx context.Context, tx store.DBTX, results []provider.Result) (map[string]string, error) {
+// ResolveImportedEvents is ResolveEvents for an uploaded page, whose text its uploader controls. A new event
+// belongs to uploaderID and does not own its slug, so no other account's history shows the text.
+func ResolveImportedEvents(ctx context.Context, tx store.DBTX, uploaderID uuid.UUID, results []provider.Result) (map[string]string, error) {
 	queries := store.New(tx)
 	return resolveSlugs(ctx, queries, buildClosedEvents(results), func(event store.InsertClosedEventParams) (string, error) {
-		digest := sha256.Sum256(fmt.Appendf(nil, "%q %q %t", event.Name, event.Country, event.IsJunior))
-		event.ID = fmt.Sprintf("imported-%s-%x", event.Slug, digest[:8])
+		digest := sha256.Sum256(fmt.Appendf(nil, "%s %q %q %t", uploaderID, event.Name, event.Country, event.IsJunior))
+		event.ID, event.UploaderID = fmt.Sprintf("imported-%s-%x", event.Slug, digest[:8]), &uploaderID
 		return event.ID, queries.InsertClosedEvent(ctx, event)
 	})
 }

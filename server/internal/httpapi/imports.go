@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io"
 	"mime/multipart"
+	"net/http"
 
 	"saturdayfive/server/api"
 	"saturdayfive/server/internal/domain"
@@ -17,13 +18,11 @@ func (s *Server) ImportResults(ctx context.Context, request api.ImportResultsReq
 	if err != nil {
 		return nil, err
 	}
-	page, err := readFileField(request.Body)
+	file, err := findFileField(request.Body)
 	if err != nil {
 		return nil, describeRequestError(err)
 	}
-	if len(page) > imports.MaxPageByteCount {
-		return nil, domain.Errorf(domain.CodePayloadTooLarge, "file exceeds %d bytes", imports.MaxPageByteCount)
-	}
+	page := requestReader{http.MaxBytesReader(nil, file, imports.MaxPageByteCount)}
 	resultCount, err := s.Imports.Import(ctx, getUserID(ctx), athleteID, page)
 	if err != nil {
 		return nil, err
@@ -31,8 +30,19 @@ func (s *Server) ImportResults(ctx context.Context, request api.ImportResultsReq
 	return api.ImportResults200JSONResponse{ResultCount: resultCount}, nil
 }
 
-// readFileField relies on limitRequest to bound the read.
-func readFileField(form *multipart.Reader) ([]byte, error) {
+// requestReader reports a truncated or oversized body as the client's error.
+type requestReader struct{ body io.Reader }
+
+func (r requestReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.body.Read(buffer)
+	if err != nil && !errors.Is(err, io.EOF) {
+		err = describeRequestError(err)
+	}
+	return byteCount, err
+}
+
+// findFileField relies on limitRequest to bound the fields that it skips.
+func findFileField(form *multipart.Reader) (*multipart.Part, error) {
 	for {
 		part, err := form.NextPart()
 		if errors.Is(err, io.EOF) {
@@ -42,7 +52,7 @@ func readFileField(form *multipart.Reader) ([]byte, error) {
 			return nil, err
 		}
 		if part.FormName() == "file" {
-			return io.ReadAll(part)
+			return part, nil
 		}
 	}
 }

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 
 	"saturdayfive/server/internal/provider"
 	"saturdayfive/server/internal/provider/parser"
@@ -27,6 +28,7 @@ type Config struct {
 type Client struct {
 	httpClient    *http.Client
 	throttle      throttle
+	parseSlots    *semaphore.Weighted
 	pages         source
 	catalogue     source
 	cancellations source
@@ -44,6 +46,7 @@ func NewClient(pool *pgxpool.Pool, config Config) *Client {
 	return &Client{
 		httpClient:    &http.Client{},
 		throttle:      throttle{queries: store.New(pool), interval: config.RequestInterval},
+		parseSlots:    semaphore.NewWeighted(maxConcurrentParseCount),
 		pages:         source{name: "pages", url: strings.TrimRight(config.BaseURL, "/"), accept: "text/html"},
 		catalogue:     source{name: "catalogue", url: config.EventsURL, accept: "application/json"},
 		cancellations: source{name: "cancellations", url: config.CancellationsURL, accept: "text/html"},

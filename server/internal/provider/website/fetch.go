@@ -25,6 +25,8 @@ const (
 	backgroundTimeout  = 15 * time.Second
 	defaultPause       = 15 * time.Minute
 	maxPause           = 7 * 24 * time.Hour
+	// A parsed page occupies many times its size in memory, and a short request interval does not bound their number.
+	maxConcurrentParseCount = 2
 )
 
 // The firewall answers 202 with a challenge and 405 with a CAPTCHA.
@@ -52,14 +54,9 @@ func fetch[T any](ctx context.Context, c *Client, source source, path string, pa
 	if err != nil {
 		return zero, cmp.Or(ctx.Err(), err)
 	}
-	if err = classifyStatus(response); err == nil {
-		var value T
-		if value, err = parse(response.body); err == nil {
-			return value, nil
-		}
-	}
-	if !errors.Is(err, provider.ErrRefused) {
-		err = cmp.Or(parser.DetectErrorPage(response.body), err)
+	value, err := parseResponse(ctx, c, response, parse)
+	if err == nil {
+		return value, nil
 	}
 	if pause := getPause(response.header, err); pause > 0 {
 		// The pause is recorded even when the caller has stopped waiting.
@@ -67,6 +64,22 @@ func fetch[T any](ctx context.Context, c *Client, source source, path string, pa
 		err = errors.Join(err, pauseErr)
 	}
 	return zero, cmp.Or(ctx.Err(), err)
+}
+
+func parseResponse[T any](ctx context.Context, c *Client, response response, parse func([]byte) (T, error)) (value T, err error) {
+	if err = classifyStatus(response); errors.Is(err, provider.ErrRefused) {
+		return value, err
+	}
+	if err := c.parseSlots.Acquire(ctx, 1); err != nil {
+		return value, err
+	}
+	defer c.parseSlots.Release(1)
+	if err == nil {
+		if value, err = parse(response.body); err == nil {
+			return value, nil
+		}
+	}
+	return value, cmp.Or(parser.DetectErrorPage(response.body), err)
 }
 
 func (c *Client) sendRequest(ctx context.Context, source source, path string) (response, error) {
@@ -123,7 +136,7 @@ func classifyStatus(r response) error {
 	return fmt.Errorf("%w: status %d", cause, r.statusCode)
 }
 
-// getPause returns how long to leave a source alone after a response that failed with err.
+// getPause returns how long to pause a source after a response that failed with err.
 func getPause(header http.Header, err error) time.Duration {
 	isRefusal := errors.Is(err, provider.ErrRefused)
 	if !isRefusal && !errors.Is(err, provider.ErrUnavailable) {

@@ -55,8 +55,8 @@ SET slug = excluded.slug,
 UPDATE events SET is_active = false WHERE id = ANY(@ids::text[]);
 
 -- name: InsertClosedEvent :exec
-INSERT INTO events (id, slug, name, short_name, country, is_junior, is_active)
-VALUES (@id, @slug, @name, @name, @country, @is_junior, false)
+INSERT INTO events (id, slug, name, short_name, country, is_junior, is_active, uploader_id)
+VALUES (@id, @slug, @name, @name, @country, @is_junior, false, sqlc.narg(uploader_id))
 ON CONFLICT DO NOTHING;
 
 -- name: ListEventSlugs :many
