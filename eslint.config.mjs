@@ -9,6 +9,7 @@ export default defineConfig(
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/metro.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['apps/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['apps/mobile/src/**', 'apps/mobile/index.tsx'],

@@ -22,7 +22,7 @@ async function openBrowser(page: Page, state: 'loading' | 'failed' | '') {
   await getButton(page, 'Open results page').click();
 }
 
-test.beforeEach(({ page }) => linkAthlete(page, 'A500'));
+test.beforeEach(({ page }) => linkAthlete(page, 'A200'));
 
 test('Import from the browser', async ({ page }) => {
   await openImport(page);
@@ -59,6 +59,12 @@ test('Import from a file', async ({ page }) => {
   await captureScreen(page, 'import-file-error');
 
   await chooseSavedPage(page, '<html><body><div><h2>Isla SAMPLE (A700)</h2></div></body></html>');
+  await expect(page.getByRole('heading', { name: 'Already up to date' })).toBeVisible();
+  await captureScreen(page, 'import-up-to-date');
+
+  await getButton(page, 'Back').last().click();
+  await getButton(page, 'Import my results').click();
+  await chooseSavedPage(page, '<html><body><div><h2>Sam SAMPLE (A200)</h2></div></body></html>');
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'import-no-runs');
 

@@ -9,7 +9,7 @@ import { describeImportError } from './import-errors';
 
 interface ImportFooterProps {
   /** The failure of the last import, if any. */
-  error: Error | null;
+  error?: Error | null;
   children: ReactNode;
 }
 

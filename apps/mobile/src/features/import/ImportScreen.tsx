@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, FilterChip, Screen } from '@/components';
+import { Button, FilterChip } from '@/components';
 import { useBarcodeOwners } from '@/features/barcode/use-barcode-owners';
 import { useLinkedAthleteId } from '@/runtime';
 import { spacing } from '@/theme';
@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 import { ImportBrowser } from './ImportBrowser';
 import { ImportFooter } from './ImportFooter';
 import { ImportInstructions } from './ImportInstructions';
+import { ImportLayout } from './ImportLayout';
 import { ImportSuccess } from './ImportSuccess';
 import { useImport } from './use-import';
 
@@ -18,7 +19,7 @@ export function ImportScreen() {
   const [selectedId, setSelectedId] = useState(linkedAthleteId);
   const [isBrowserOpen, setIsBrowserOpen] = useState(false);
   const { athleteId, shortName } = owners.find((owner) => owner.athleteId === selectedId) ?? owners[0];
-  const { data: summary, error, isPending, mutate: importPage, reset } = useImport(athleteId);
+  const { data: summary, error, isPending, submittedAt, mutate: importPage, reset } = useImport(athleteId);
 
   function toggleBrowser() {
     // An upload in progress continues, and its outcome is still shown.
@@ -32,7 +33,11 @@ export function ImportScreen() {
     setSelectedId(ownerId);
   }
 
-  if (summary) return <ImportSuccess athleteId={athleteId} resultCount={summary.resultCount} />;
+  if (summary) {
+    return (
+      <ImportSuccess athleteId={athleteId} resultCount={summary.resultCount} submittedAt={submittedAt} />
+    );
+  }
 
   if (isBrowserOpen) {
     return (
@@ -46,41 +51,41 @@ export function ImportScreen() {
     );
   }
 
+  const footer = (
+    <ImportFooter error={error}>
+      <Button label="Open results page" icon="globe" isDisabled={isPending} onPress={toggleBrowser} />
+      <Button
+        variant="secondary"
+        label={isPending ? 'Importing…' : 'Choose a saved page'}
+        icon="file"
+        isLoading={isPending}
+        onPress={() => importPage('file')}
+      />
+    </ImportFooter>
+  );
+
   return (
-    <Screen title="Import results" hasBackButton>
-      <ScrollView contentContainerStyle={styles.content}>
-        {owners.length > 1 && (
-          <View style={styles.owners}>
-            {owners.map((owner) => (
-              <FilterChip
-                key={owner.athleteId}
-                label={owner.shortName}
-                isSelected={owner.athleteId === athleteId}
-                onPress={() => selectOwner(owner.athleteId)}
-              />
-            ))}
-          </View>
-        )}
-        <ImportInstructions
-          athleteId={athleteId}
-          possessive={athleteId === linkedAthleteId ? 'your' : `${shortName}’s`}
-        />
-      </ScrollView>
-      <ImportFooter error={error}>
-        <Button label="Open results page" icon="globe" isDisabled={isPending} onPress={toggleBrowser} />
-        <Button
-          variant="secondary"
-          label={isPending ? 'Importing…' : 'Choose a saved page'}
-          icon="file"
-          isLoading={isPending}
-          onPress={() => importPage('file')}
-        />
-      </ImportFooter>
-    </Screen>
+    <ImportLayout footer={footer}>
+      {owners.length > 1 && (
+        <View style={styles.owners}>
+          {owners.map((owner) => (
+            <FilterChip
+              key={owner.athleteId}
+              label={owner.shortName}
+              isSelected={owner.athleteId === athleteId}
+              onPress={() => selectOwner(owner.athleteId)}
+            />
+          ))}
+        </View>
+      )}
+      <ImportInstructions
+        athleteId={athleteId}
+        possessive={athleteId === linkedAthleteId ? 'your' : `${shortName}’s`}
+      />
+    </ImportLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   owners: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -135,6 +135,15 @@ describe('a saved page', () => {
     expect(services.pageFiles.state.temporaryFileCount).toBe(0);
   });
 
+  test('that is older than the stored history is not announced as imported', async () => {
+    const { server } = await launchLinkedPhone('/import');
+    server.routes['POST /athletes/:id/imports'] = () => ({ resultCount: 2 });
+
+    await press('Choose a saved page');
+
+    expect(screen.getByText('That page has 2 results, so we’ve kept the 3 we had.')).toBeOnTheScreen();
+  });
+
   test('is not an error when the user closes the picker', async () => {
     const { server, services } = await launchLinkedPhone('/import');
     services.pageFiles.state.pickedByteCount = null;

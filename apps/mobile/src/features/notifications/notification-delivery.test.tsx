@@ -102,7 +102,7 @@ describe('taps', () => {
     await advanceTime(1000);
 
     server.state.results.push(result);
-    await launch('/no-such-screen');
+    screen.unmount();
     services.pushGateway.emitMessage({ notification, wasTapped: true });
     await launch();
 
