@@ -33,9 +33,9 @@ export function PreviewMapView({
   const [gestureCamera, setGestureCamera] = useState<Camera | null>(null);
   const pressOriginRef = useRef({ x: 0, y: 0 });
   const camera = gestureCamera ?? props.camera;
-  const centre = projectPosition(camera);
+  const center = projectPosition(camera);
   const worldSize = computeWorldSize(camera.zoom);
-  const screenCentre = { x: size.width / 2, y: (padding.top + size.height - padding.bottom) / 2 };
+  const screenCenter = { x: size.width / 2, y: (padding.top + size.height - padding.bottom) / 2 };
 
   /** The resting camera after a drag by `x` and `y` points and a change of zoom. */
   function moveCamera(x: number, y: number, zoomChange: number): Camera {
@@ -78,7 +78,7 @@ export function PreviewMapView({
       <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
         <View testID="map" style={styles.map}>
           <PreviewMapGround
-            origin={{ x: screenCentre.x - centre.x * worldSize, y: screenCentre.y - centre.y * worldSize }}
+            origin={{ x: screenCenter.x - center.x * worldSize, y: screenCenter.y - center.y * worldSize }}
             zoom={camera.zoom}
             size={size}
           />
@@ -87,13 +87,13 @@ export function PreviewMapView({
           </Text>
           {markers.map(({ key, label, zIndex, content, ...position }) => {
             const offset = computeScreenOffset(position, camera);
-            const left = screenCentre.x + offset.x;
-            const top = screenCentre.y + offset.y;
+            const left = screenCenter.x + offset.x;
+            const top = screenCenter.y + offset.y;
             return (
               <Pressable
                 key={key}
                 testID="marker"
-                role="button"
+                role={label ? 'button' : undefined}
                 aria-label={label}
                 onPress={() => onMarkerPress(key)}
                 style={[styles.marker, { left, top, zIndex }]}

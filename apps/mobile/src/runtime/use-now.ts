@@ -13,9 +13,9 @@ function subscribeToClock(listener: () => void) {
   };
 }
 
-/** The current time in milliseconds, rounded down to the minute. Also updates on return to the foreground. */
-export function useNow(): number {
-  return useSyncExternalStore(subscribeToClock, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+/** The current time in milliseconds, rounded down to `intervalMs`. Also updates on return to the foreground. */
+export function useNow(intervalMs = MINUTE_MS): number {
+  return useSyncExternalStore(subscribeToClock, () => Math.floor(Date.now() / intervalMs) * intervalMs);
 }
 
 /** Today's date in the device's time zone. */

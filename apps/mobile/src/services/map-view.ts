@@ -4,8 +4,8 @@ import type { ComponentType, ReactElement } from 'react';
 export interface MapMarker extends Coordinates {
   /** Changes whenever `content` or `zIndex` does, because Android draws a marker once, as a bitmap. */
   key: string;
-  /** Spoken by screen readers. */
-  label: string;
+  /** Spoken by screen readers, which skip a marker without one. */
+  label?: string;
   zIndex: number;
   /** Has a fixed size, and is centred on the position. */
   content: ReactElement;

@@ -20,7 +20,7 @@ export const DEFAULT_CAMERA: Camera = { lat: 54.2, lng: -3.5, zoom: 4.5 };
 /** The closest zoom that a tap on a cluster leads to. */
 export const MAX_FIT_ZOOM = 16;
 
-/** The zoom from which a selected or home event has its own pin, however close its neighbours are. */
+/** The zoom from which an event can have its own pin, however close its neighbours are. */
 export const LOCAL_ZOOM = 10;
 
 const MIN_FIT_ZOOM = 2;
@@ -50,16 +50,16 @@ export function isInView(position: Coordinates, camera: Camera, size: Size): boo
   return Math.abs(x) <= size.width / 2 && Math.abs(y) <= size.height / 2;
 }
 
-/** Centres on `centre`, zoomed out far enough to show the events around it. */
-export function fitSurroundings(centre: Coordinates, events: readonly Coordinates[], size: Size): Camera {
-  const origin = projectPosition(centre);
-  const offsets = findNearestEvents(events, centre, AREA_EVENT_COUNT)
+/** Centres on `center`, zoomed out far enough to show the events around it. */
+export function fitSurroundings(center: Coordinates, events: readonly Coordinates[], size: Size): Camera {
+  const origin = projectPosition(center);
+  const offsets = findNearestEvents(events, center, AREA_EVENT_COUNT)
     .filter(({ distanceKm }, index) => index === 0 || distanceKm <= AREA_RADIUS_KM)
     .map(({ event }) => computeOffset(origin, projectPosition(event)));
   const spanX = 2 * Math.max(0, ...offsets.map(({ x }) => Math.abs(x)));
   const spanY = 2 * Math.max(0, ...offsets.map(({ y }) => Math.abs(y)));
   const zoom = clamp(computeFitZoom(spanX, spanY, size), MIN_FIT_ZOOM, MAX_AREA_ZOOM);
-  return { lat: centre.lat, lng: centre.lng, zoom };
+  return { lat: center.lat, lng: center.lng, zoom };
 }
 
 /** Zooms out when none of the nearest events is in view, so that a filter never leaves an empty map. */

@@ -13,7 +13,7 @@ export interface ClusterIndex<T> {
   findClusters(camera: Camera, size: Size): Cluster<T>[];
 }
 
-/** Leaves room within 150 markers for the home pin, the selected pin and the location dot. */
+/** Leaves room within 150 markers for the pins that placeMarkers takes out of clusters. */
 const MAX_CLUSTER_COUNT = 140;
 
 const ZOOM_STEP = 0.5;
@@ -35,26 +35,26 @@ export function createClusterIndex<T extends Coordinates>(events: readonly T[]):
 
   function findSeeds(levelZoom: number, camera: Camera, size: Size): Seed<T>[] {
     const { seeds, spacing, addEvent, isAdded } = getLevel(levelZoom);
-    const { x: centreX, y: centreY } = projectPosition(camera);
+    const { x: centerX, y: centerY } = projectPosition(camera);
     const worldSize = computeWorldSize(camera.zoom);
     const reachX = (size.width / 2 + VIEW_MARGIN) / worldSize;
     const reachY = (size.height / 2 + VIEW_MARGIN) / worldSize;
 
     // Events one spacing further out can belong to a returned cluster, whose count must be complete.
-    const [top, bottom] = [centreY - reachY - spacing, centreY + reachY + spacing];
+    const [top, bottom] = [centerY - reachY - spacing, centerY + reachY + spacing];
     const memberReachX = reachX + spacing;
     for (let index = 0; index < points.length; index++) {
       const point = points[index]!;
       if (point.y < top || point.y > bottom || isAdded[index]) continue;
-      const directX = point.x > centreX ? point.x - centreX : centreX - point.x;
+      const directX = point.x > centerX ? point.x - centerX : centerX - point.x;
       if (directX > memberReachX && 1 - directX > memberReachX) continue;
       isAdded[index] = 1;
       addEvent(events[index]!, point);
     }
 
     return seeds.filter(({ x, y }) => {
-      const directX = Math.abs(x - centreX);
-      return Math.abs(y - centreY) <= reachY && (directX <= reachX || 1 - directX <= reachX);
+      const directX = Math.abs(x - centerX);
+      return Math.abs(y - centerY) <= reachY && (directX <= reachX || 1 - directX <= reachX);
     });
   }
 

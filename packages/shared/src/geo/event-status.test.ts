@@ -4,7 +4,7 @@ import { buildCancellation, buildEvent, buildResult } from '../testing';
 import {
   filterEvents,
   getEventStatus,
-  summariseVisits,
+  summarizeVisits,
   type EventContext,
   type EventFilter,
 } from './event-status';
@@ -16,7 +16,7 @@ const thePonds = buildEvent({ id: '3', shortName: 'The Ponds' });
 const kewJuniors = buildEvent({ id: '4', shortName: 'Kew juniors', isJunior: true });
 const events = [bushyPark, bedfont, thePonds, kewJuniors];
 
-const history = summariseVisits([
+const history = summarizeVisits([
   buildResult({ runDate: '2026-01-03', timeSeconds: 1500 }),
   buildResult({ runDate: '2026-01-10', timeSeconds: 1445 }),
   buildResult({ runDate: '2026-01-17', timeSeconds: 1600 }),
@@ -26,6 +26,17 @@ const context: EventContext = { homeEventId: null, history, cancellationsByEvent
 
 test('a visited event has its run count and best time', () => {
   expect(getEventStatus(bushyPark, context).visits).toEqual({ runCount: 3, bestSeconds: 1445 });
+});
+
+test.each([
+  ['is left out of the best time beside a run', 'run', 1510],
+  ['gives the best time of an event without a run', 'walk', 1445],
+] as const)('a jog %s', (_, otherActivityType, bestSeconds) => {
+  const { visitsByEventId } = summarizeVisits([
+    buildResult({ runDate: '2026-01-03', timeSeconds: 1510, activityType: otherActivityType }),
+    buildResult({ runDate: '2026-01-10', timeSeconds: 1445, activityType: 'jog' }),
+  ]);
+  expect(visitsByEventId.get('1')).toEqual({ runCount: 2, bestSeconds });
 });
 
 test.each([

@@ -1,9 +1,12 @@
+import groupBy from 'lodash/groupBy';
+
 import type { Event, Result } from '../api';
 import type { UpcomingCancellation } from '../cancellations';
 import { getEventLetter } from '../challenges';
 
 export interface EventVisits {
   runCount: number;
+  /** As for a PB, a walk or a jog is left out, unless the event has no run. */
   bestSeconds: number;
 }
 
@@ -31,16 +34,14 @@ export interface EventStatus {
 
 export type EventFilter = '5k' | 'junior' | 'unvisited' | 'newLetter';
 
-export function summariseVisits(results: readonly Result[]): VisitHistory {
+export function summarizeVisits(results: readonly Result[]): VisitHistory {
   const visitsByEventId = new Map<string, EventVisits>();
   const earnedLetters = new Set<string | null>();
-  for (const { eventId, eventShortName, timeSeconds } of results) {
-    const visits = visitsByEventId.get(eventId);
-    if (!visits) earnedLetters.add(getEventLetter(eventShortName));
-    visitsByEventId.set(eventId, {
-      runCount: (visits?.runCount ?? 0) + 1,
-      bestSeconds: Math.min(visits?.bestSeconds ?? Infinity, timeSeconds),
-    });
+  for (const [eventId, eventResults] of Object.entries(groupBy(results, ({ eventId }) => eventId))) {
+    const runs = eventResults.filter(({ activityType }) => activityType === 'run');
+    const times = (runs.length > 0 ? runs : eventResults).map(({ timeSeconds }) => timeSeconds);
+    visitsByEventId.set(eventId, { runCount: eventResults.length, bestSeconds: Math.min(...times) });
+    earnedLetters.add(getEventLetter(eventResults[0]!.eventShortName));
   }
   return { visitsByEventId, earnedLetters };
 }

@@ -16,18 +16,16 @@ import {
   useContentPadding,
   useRefreshControl,
 } from '@/components';
-import { useAthlete, useEvents, useFollows } from '@/data';
+import { useAthlete, useCancellations, useEvents, useFollows } from '@/data';
 import { useIsOnline, useLinkedAthleteId, useNow } from '@/runtime';
 import { spacing } from '@/theme';
 
 import { buildCancellationListItems, type CancellationListItem } from './cancellation-list-items';
 import { CancellationRow } from './CancellationRow';
-import { useUpcomingCancellations } from './use-upcoming-cancellations';
+import { useCancellationFreshness, useUpcomingCancellations } from './use-upcoming-cancellations';
 
 const UNCHECKED_TITLE = 'Couldn’t check cancellations';
 const OUTDATED_TITLE = 'This list may be out of date';
-
-type UpcomingCancellations = ReturnType<typeof useUpcomingCancellations>;
 
 function renderItem({ item }: { item: CancellationListItem }) {
   return item.type === 'heading' ? (
@@ -41,14 +39,16 @@ function renderItem({ item }: { item: CancellationListItem }) {
   );
 }
 
-function ListStatus({ query, cancellations, fetchedAt, freshness }: UpcomingCancellations) {
+function ListStatus({ eventCount }: { eventCount: number }) {
+  const query = useCancellations();
+  const freshness = useCancellationFreshness();
   const now = useNow();
   const isOnline = useIsOnline();
+  const fetchedAt = query.data?.fetchedAt;
   if (!fetchedAt) return null;
   const providerStatus = query.data?.providerStatus;
   const hasKnownCause = isOnline && (query.isRefetchError || providerStatus !== 'ok');
   const checked = `Last checked ${formatTimestamp(fetchedAt, now)}`;
-  const eventCount = new Set(cancellations.map(({ eventId }) => eventId)).size;
   return (
     <View style={styles.status}>
       <Text variant="secondary">
@@ -68,7 +68,9 @@ function ListStatus({ query, cancellations, fetchedAt, freshness }: UpcomingCanc
 }
 
 /** Only a recent, successful check may say that nothing is cancelled. */
-function EmptyList({ query, freshness }: UpcomingCancellations) {
+function EmptyList() {
+  const query = useCancellations();
+  const freshness = useCancellationFreshness();
   if (!query.data) {
     return <QueryFallback queries={[query]} errorTitle={UNCHECKED_TITLE} skeletonHeights={[18, 96, 280]} />;
   }
@@ -94,8 +96,9 @@ function EmptyList({ query, freshness }: UpcomingCancellations) {
 }
 
 export function CancellationsScreen() {
-  const upcoming = useUpcomingCancellations();
-  const { cancellations, query } = upcoming;
+  const query = useCancellations();
+  const cancellations = useUpcomingCancellations();
+  const eventCount = new Set(cancellations.map(({ eventId }) => eventId)).size;
   const homeEventId = useAthlete(useLinkedAthleteId()).data?.homeEventId ?? null;
   const follows = useFollows().data?.follows;
   const events = useEvents().data?.events;
@@ -114,8 +117,8 @@ export function CancellationsScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         refreshControl={useRefreshControl([query])}
-        ListHeaderComponent={<ListStatus {...upcoming} />}
-        ListEmptyComponent={<EmptyList {...upcoming} />}
+        ListHeaderComponent={<ListStatus eventCount={eventCount} />}
+        ListEmptyComponent={<EmptyList />}
       />
     </Screen>
   );

@@ -2,23 +2,23 @@ import {
   findAlternativeEvents,
   formatCancellationDay,
   formatDistance,
-  listUpcomingCancellations,
   type UpcomingCancellation,
 } from '@saturday-five/shared';
 import { useDeferredValue, useMemo } from 'react';
 
 import { Banner } from '@/components';
-import { useAthlete, useCancellations, useEvents } from '@/data';
+import { useAthlete, useEvents } from '@/data';
 import { openEvent } from '@/features/events/event-routes';
-import { useLinkedAthleteId, useNow, useSettings } from '@/runtime';
+import { useLinkedAthleteId, useSettings } from '@/runtime';
 
 import { describeReason } from './cancellation-text';
-import { useUpcomingCancellations } from './use-upcoming-cancellations';
+import { useCancellationFreshness, useUpcomingCancellations } from './use-upcoming-cancellations';
 
 function CancelledHomeEvent({ cancellation }: { cancellation: UpcomingCancellation }) {
   const { eventId, eventShortName } = cancellation;
   const { distanceUnit } = useSettings();
-  const { cancellations, freshness } = useUpcomingCancellations();
+  const cancellations = useUpcomingCancellations();
+  const freshness = useCancellationFreshness();
   // The banner is drawn first; the suggestion follows once the catalogue is read.
   const events = useEvents({ isEnabled: useDeferredValue(true, false) }).data?.events;
 
@@ -48,10 +48,6 @@ function CancelledHomeEvent({ cancellation }: { cancellation: UpcomingCancellati
 /** Renders nothing, and leaves the catalogue unread, unless the home event is cancelled this week. */
 export function HomeCancellationBanner() {
   const homeEventId = useAthlete(useLinkedAthleteId()).data?.homeEventId;
-  const cancellations = useCancellations().data?.cancellations ?? [];
-  const [cancellation] = listUpcomingCancellations(
-    cancellations.filter(({ eventId }) => eventId === homeEventId),
-    useNow(),
-  );
+  const cancellation = useUpcomingCancellations().find(({ eventId }) => eventId === homeEventId);
   return cancellation ? <CancelledHomeEvent cancellation={cancellation} /> : null;
 }

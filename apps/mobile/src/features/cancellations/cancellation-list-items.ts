@@ -1,5 +1,5 @@
 import {
-  formatAthleteName,
+  formatFollowName,
   groupCancellations,
   type Follow,
   type UpcomingCancellation,
@@ -20,9 +20,7 @@ const MAX_NAME_COUNT = 2;
 
 function describeOwners(eventId: string, homeEventId: string | null, follows: readonly Follow[]) {
   if (eventId === homeEventId) return 'Your home event';
-  const names = follows
-    .filter(({ athlete }) => athlete.homeEventId === eventId)
-    .map(({ nickname, athlete }) => nickname ?? formatAthleteName(athlete));
+  const names = follows.filter(({ athlete }) => athlete.homeEventId === eventId).map(formatFollowName);
   if (names.length === 0) return undefined;
   return names.length > MAX_NAME_COUNT
     ? `Home of ${names[0]} and ${names.length - 1} others`

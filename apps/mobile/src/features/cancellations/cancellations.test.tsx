@@ -4,6 +4,8 @@ import { buildCancellation } from '@saturday-five/shared/testing';
 import { createLinkedPhone, NEXT_SATURDAY } from '@test/map-helpers';
 import { press, screen, TEST_START_TIME } from '@test/test-phone';
 
+import { describeProviderStatus } from '@/data';
+
 const HOUR_MS = 3_600_000;
 const KINGSTON = { eventId: '3', eventShortName: 'Kingston' };
 
@@ -93,7 +95,7 @@ describe('Cancellations', () => {
     phone.server.state.providerStatus = 'refused';
     await phone.launch('/cancellations');
 
-    expect(screen.getByText('The results website is turning our server away.')).toBeOnTheScreen();
+    expect(screen.getByText(describeProviderStatus('refused'))).toBeOnTheScreen();
     expect(screen.getByText('Bushy Park')).toBeOnTheScreen();
   });
 

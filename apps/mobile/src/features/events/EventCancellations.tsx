@@ -9,7 +9,10 @@ import {
 import { Banner, ListGroup, SectionLabel } from '@/components';
 import { useEvents } from '@/data';
 import { describeReason } from '@/features/cancellations/cancellation-text';
-import { useUpcomingCancellations } from '@/features/cancellations/use-upcoming-cancellations';
+import {
+  useCancellationFreshness,
+  useUpcomingCancellations,
+} from '@/features/cancellations/use-upcoming-cancellations';
 
 import { openEvent } from './event-routes';
 import { EventRow } from './EventRow';
@@ -18,7 +21,8 @@ const ALTERNATIVE_COUNT = 3;
 
 /** An event's cancellations this week and where to run instead. Renders nothing when it has none. */
 export function EventCancellations({ event, context }: { event: EventDetail; context: EventContext }) {
-  const { cancellations, freshness } = useUpcomingCancellations();
+  const cancellations = useUpcomingCancellations();
+  const freshness = useCancellationFreshness();
   const events = useEvents().data?.events ?? [];
   const ownCancellations = cancellations.filter(({ eventId }) => eventId === event.id);
   if (ownCancellations.length === 0) return null;

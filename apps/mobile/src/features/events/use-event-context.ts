@@ -1,4 +1,4 @@
-import { indexCancellationsByEvent, summariseVisits, type EventContext } from '@saturday-five/shared';
+import { indexCancellationsByEvent, summarizeVisits, type EventContext } from '@saturday-five/shared';
 import { useMemo } from 'react';
 
 import { useAthlete, useResults } from '@/data';
@@ -9,8 +9,8 @@ export function useEventContext(): EventContext {
   const athleteId = useLinkedAthleteId();
   const homeEventId = useAthlete(athleteId).data?.homeEventId ?? null;
   const results = useResults(athleteId).data?.results;
-  const { cancellations } = useUpcomingCancellations();
-  const history = useMemo(() => (results ? summariseVisits(results) : null), [results]);
+  const cancellations = useUpcomingCancellations();
+  const history = useMemo(() => (results ? summarizeVisits(results) : null), [results]);
   return useMemo(
     () => ({ homeEventId, history, cancellationsByEventId: indexCancellationsByEvent(cancellations) }),
     [cancellations, history, homeEventId],

@@ -92,14 +92,23 @@ test('a late fix leaves a map that the user has moved, until recentre is pressed
   expect(getCamera()).toMatchObject(WINCHESTER);
 });
 
-test('a later fix updates the distances but not the camera', async () => {
+test('a fix within the view updates the distances but not the camera', async () => {
+  const phone = await createLinkedPhone(BUSHY_PARK);
+  await phone.launch('/map');
+
+  await deliverFix(phone, { ...BUSHY_PARK, lat: BUSHY_PARK.lat + 0.009 });
+
+  expect(screen.getByLabelText(/^Bushy Park, 1.0 km away/)).toBeOnTheScreen();
+  expect(getCamera()).toMatchObject(BUSHY_PARK);
+});
+
+test('the map follows a user who travels out of the view', async () => {
   const phone = await createLinkedPhone(BUSHY_PARK);
   await phone.launch('/map');
 
   await deliverFix(phone);
 
-  expect(screen.getByLabelText(/^Winchester, 0.0 km away/)).toBeOnTheScreen();
-  expect(getCamera()).toMatchObject(BUSHY_PARK);
+  expect(getCamera()).toMatchObject(WINCHESTER);
 });
 
 test('the position is watched only while the map is in front', async () => {

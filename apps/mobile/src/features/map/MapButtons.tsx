@@ -13,7 +13,7 @@ interface MapButtonsProps {
   cancelledCount: number;
   hasPosition: boolean;
   /** Undefined when there is neither a position nor a home event. */
-  onRecentre: (() => void) | undefined;
+  onRecenter: (() => void) | undefined;
 }
 
 function CancellationsButton({ cancelledCount }: { cancelledCount: number }) {
@@ -39,7 +39,7 @@ export function MapButtons({
   minSheetTop,
   cancelledCount,
   hasPosition,
-  onRecentre,
+  onRecenter,
 }: MapButtonsProps) {
   const followStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetTop.get(), minSheetTop) - MIN_TOUCH_SIZE - spacing.md }],
@@ -47,11 +47,11 @@ export function MapButtons({
   return (
     <Animated.View style={[styles.buttons, followStyle]}>
       <CancellationsButton cancelledCount={cancelledCount} />
-      {onRecentre && (
+      {onRecenter && (
         <IconButton
           icon={hasPosition ? 'locate' : 'home'}
           label={hasPosition ? 'Centre on my location' : 'Centre on my home event'}
-          onPress={onRecentre}
+          onPress={onRecenter}
         />
       )}
     </Animated.View>

@@ -55,7 +55,7 @@ export function MapScreen() {
         minSheetTop={restingSheetTop}
         cancelledCount={map.context.cancellationsByEventId.size}
         hasPosition={position !== null}
-        onRecentre={map.recentre}
+        onRecenter={map.recenter}
       />
       <MapSheet
         title={position ? 'Nearest' : titleWithoutPosition}
@@ -63,9 +63,9 @@ export function MapScreen() {
         restingHeight={padding.bottom}
         expandedHeight={size.height - padding.top}
         sheetTop={sheetTop}
-        scrollKey={[...map.filters, ...map.selectedEvents.map(({ id }) => id)].join()}
+        scrollKey={[...map.filters, map.selectedEvent?.id].join()}
         onPositionChange={map.setSheetPosition}
-        onBack={map.selectedEvents.length > 0 ? map.clearSelection : undefined}
+        onBack={map.selectedEvent && map.clearSelection}
       >
         <MapSheetContent map={map} location={location} />
       </MapSheet>

@@ -47,6 +47,7 @@ export function MapSheet(props: MapSheetProps) {
   const styles = useStyles();
   const check = useCheckSummary();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const sheetRef = useRef<BottomSheet>(null);
   const snapPoints = useMemo(
     () => [COLLAPSED_HEIGHT, restingHeight, expandedHeight],
     [restingHeight, expandedHeight],
@@ -57,11 +58,14 @@ export function MapSheet(props: MapSheetProps) {
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
+  // A change of the `index` prop would make the library write a shared value during render.
+  useEffect(() => sheetRef.current?.snapToIndex(POSITIONS.indexOf(position)), [position]);
 
   return (
     <BottomSheet
+      ref={sheetRef}
       accessible={false}
-      index={POSITIONS.indexOf(position)}
+      index={POSITIONS.indexOf('resting')}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}

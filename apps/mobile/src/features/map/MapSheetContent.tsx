@@ -15,6 +15,7 @@ export function MapSheetContent({ map, location }: { map: EventMap; location: De
   const query = useEvents();
   const isJuniorAthlete = useAthlete(useLinkedAthleteId()).data?.isJunior ?? false;
   const { position } = location;
+  const { selectedEvent } = map;
 
   if (query.isPending) return <Skeleton heights={[56, 56, 56, 56]} />;
   if (!query.data?.events.length) {
@@ -53,15 +54,14 @@ export function MapSheetContent({ map, location }: { map: EventMap; location: De
 
   return (
     <>
-      {map.selectedEvents.map((event) => (
+      {selectedEvent && (
         <SelectedEventCard
-          key={event.id}
-          event={event}
-          status={getEventStatus(event, map.context)}
-          distanceKm={position && computeDistanceKm(position, event)}
+          event={selectedEvent}
+          status={getEventStatus(selectedEvent, map.context)}
+          distanceKm={position && computeDistanceKm(position, selectedEvent)}
           onClose={map.clearSelection}
         />
-      ))}
+      )}
       <LocationPrompt location={{ ...location, requestLocation }} />
       <StaleBanner query={query} title="Events may be out of date" />
       <NearestList
@@ -69,7 +69,7 @@ export function MapSheetContent({ map, location }: { map: EventMap; location: De
         origin={position ?? map.homeEvent ?? map.camera}
         showsDistances={position !== null}
         context={map.context}
-        selectedEventId={map.selectedEventId}
+        selectedEventId={selectedEvent?.id}
         prefersJunior={map.homeEvent?.isJunior ?? isJuniorAthlete}
         onSelect={map.pressEvent}
       />

@@ -82,29 +82,32 @@ export function ClusterPin({
 }
 
 export function LocationDot() {
+  return <View testID="location-dot" style={useStyles().dot} />;
+}
+
+export function LocationHalo() {
   const styles = useStyles();
   return (
     <View style={styles.frame}>
       <View style={styles.halo} />
-      <View style={styles.dot} />
     </View>
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill } as const;
+const centered = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill } as const;
 
 const useStyles = createThemedStyles((colors) => ({
   // Android crops a marker to its frame, so the shadow and the badge stay inside it.
-  frame: { ...centred, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  frame: { ...centered, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   selectedFrame: { width: 52, height: 52, borderWidth: 3, borderColor: colors.inverse },
   juniorFrame: { borderRadius: radius.card },
-  pin: { ...centred, width: 32, height: 32, borderWidth: 2, boxShadow: shadows.control },
+  pin: { ...centered, width: 32, height: 32, borderWidth: 2, boxShadow: shadows.control },
   selectedPin: { width: 40, height: 40 },
   juniorPin: { borderRadius: 10 },
   cluster: { backgroundColor: colors.hero, borderColor: colors.onHero },
   largeCluster: { width: 39, height: 39 },
   badge: {
-    ...centred,
+    ...centered,
     position: 'absolute',
     top: 1,
     right: 1,
@@ -115,7 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.danger,
   },
   halo: {
-    ...centred,
+    ...centered,
     position: 'absolute',
     width: 40,
     height: 40,
@@ -123,7 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.locationDot,
   },
   dot: {
-    ...centred,
+    ...centered,
     width: 17,
     height: 17,
     borderWidth: 3,

@@ -6,18 +6,17 @@ import {
   type Coordinates,
   type Event,
   type EventContext,
+  type MarkerPlacement,
 } from '@saturday-five/shared';
 
 import { describeEvent } from '@/features/events/event-text';
 import type { MapMarker } from '@/services';
 
-import { ClusterPin, EventPin, LocationDot } from './Pins';
+import { ClusterPin, EventPin, LocationDot, LocationHalo } from './Pins';
 
-const Z_INDEXES = { location: 1, event: 2, prominent: 3, selected: 4 };
+const Z_INDEXES = { locationHalo: 1, event: 2, prominent: 3, selected: 4, locationDot: 5 };
 
-export interface EventMarker extends MapMarker {
-  events: Cluster<Event>;
-}
+export const LOCATION_DOT_KEY = 'location-dot';
 
 function buildPinMarker(event: Event, context: EventContext, isSelected: boolean) {
   const status = getEventStatus(event, context);
@@ -44,25 +43,29 @@ function buildClusterMarker(events: Cluster<Event>, { cancellationsByEventId }: 
 }
 
 export function buildEventMarker(
-  events: Cluster<Event>,
+  placement: MarkerPlacement,
   context: EventContext,
   selectedEventId: string | undefined,
-): EventMarker {
+): MapMarker & MarkerPlacement {
+  const { events } = placement;
   const [event] = events;
   const marker =
     events.length === 1
       ? buildPinMarker(event, context, event.id === selectedEventId)
       : buildClusterMarker(events, context);
-  return { ...marker, lat: event.lat, lng: event.lng, events };
+  return { ...marker, ...placement };
 }
 
-/** It lies below the pins, so that it never takes a tap meant for the event where the user stands. */
-export function buildLocationMarker(position: Coordinates): MapMarker {
-  return {
-    ...position,
-    key: 'location',
-    label: 'Your location',
-    zIndex: Z_INDEXES.location,
-    content: <LocationDot />,
-  };
+/** Only the small dot lies above the pins: it is never hidden, and it takes few of their taps. */
+export function buildLocationMarkers(position: Coordinates): MapMarker[] {
+  return [
+    {
+      ...position,
+      key: 'location-halo',
+      label: 'Your location',
+      zIndex: Z_INDEXES.locationHalo,
+      content: <LocationHalo />,
+    },
+    { ...position, key: LOCATION_DOT_KEY, zIndex: Z_INDEXES.locationDot, content: <LocationDot /> },
+  ];
 }

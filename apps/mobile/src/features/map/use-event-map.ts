@@ -1,10 +1,10 @@
 import {
-  canSplitCluster,
   createClusterIndex,
   filterEvents,
+  findMarkerAt,
   fitCluster,
   focusEvent,
-  listMarkerEvents,
+  placeMarkers,
   revealNearestEvents,
   type Coordinates,
   type Event,
@@ -18,7 +18,7 @@ import { openEvent } from '@/features/events/event-routes';
 import { useEventContext } from '@/features/events/use-event-context';
 import { useServices } from '@/runtime';
 
-import { buildEventMarker, buildLocationMarker } from './build-markers';
+import { buildEventMarker, buildLocationMarkers, LOCATION_DOT_KEY } from './build-markers';
 import type { SheetPosition } from './MapSheet';
 import { useMapCamera } from './use-map-camera';
 
@@ -38,57 +38,54 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
   const { history, homeEventId } = context;
   const [filters, setFilters] = useState<EventFilter[]>([]);
   const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
-  // Several ids when the events share a venue.
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const events = useMemo(() => filterEvents(catalogue, filters, history), [catalogue, filters, history]);
   const index = useMemo(() => createClusterIndex(events), [events]);
   const homeEvent = useMemo(() => catalogue.find(({ id }) => id === homeEventId), [catalogue, homeEventId]);
-  const selectedEvents = useMemo(
-    () => events.filter(({ id }) => selectedIds.includes(id)),
-    [events, selectedIds],
-  );
-  const selectedEventId = selectedEvents.length === 1 ? selectedEvents[0]?.id : undefined;
+  const selectedEvent = useMemo(() => events.find(({ id }) => id === selectedId), [events, selectedId]);
+  const selectedEventId = selectedEvent?.id;
+
   const mapCamera = useMapCamera({ events, position, homeEvent, visibleSize });
   const { camera, setCamera, takeControl } = mapCamera;
 
   const eventMarkers = useMemo(
     () =>
-      listMarkerEvents(index, camera, markerArea, [homeEventId, selectedEventId]).map((cluster) =>
-        buildEventMarker(cluster, context, selectedEventId),
+      placeMarkers(index, camera, markerArea, [homeEventId, selectedEventId]).map((placement) =>
+        buildEventMarker(placement, context, selectedEventId),
       ),
     [camera, context, homeEventId, index, markerArea, selectedEventId],
   );
 
   function changeFilters(newFilters: EventFilter[]) {
     setFilters(newFilters);
-    setSelectedIds([]);
+    setSelectedId(null);
     setCamera(revealNearestEvents(camera, filterEvents(catalogue, newFilters, history), visibleSize));
-  }
-
-  function showEvents(shownEvents: readonly [Event, ...Event[]]) {
-    haptics.signalSelection();
-    takeControl();
-    setSelectedIds(shownEvents.map(({ id }) => id));
-    setCamera(focusEvent(shownEvents[0], camera));
-    setSheetPosition('resting');
-    const names = shownEvents.map(({ shortName }) => shortName).join(' and ');
-    AccessibilityInfo.announceForAccessibility(`${names} selected. Details are at the top of the list.`);
   }
 
   /** A second press on the selected event opens its details. */
   function pressEvent(event: Event) {
-    if (event.id === selectedEventId) openEvent(event.id);
-    else showEvents([event]);
+    if (event.id === selectedEventId) return openEvent(event.id);
+    haptics.signalSelection();
+    takeControl();
+    setSelectedId(event.id);
+    setCamera(focusEvent(event, camera));
+    setSheetPosition('resting');
+    AccessibilityInfo.announceForAccessibility(
+      `${event.shortName} selected. Details are at the top of the list.`,
+    );
   }
 
+  /** A press on the location dot goes to the pin under it. */
   function pressMarker(key: string) {
-    const cluster = eventMarkers.find((marker) => marker.key === key)?.events;
-    if (!cluster) return;
-    if (cluster.length === 1) return pressEvent(cluster[0]);
-    if (!canSplitCluster(cluster)) return showEvents(cluster);
+    const marker =
+      key === LOCATION_DOT_KEY && position
+        ? findMarkerAt(eventMarkers, position, camera.zoom)
+        : eventMarkers.find((eventMarker) => eventMarker.key === key);
+    if (!marker) return;
+    if (marker.events.length === 1) return pressEvent(marker.events[0]);
     takeControl();
-    setCamera(fitCluster(cluster, camera, visibleSize));
+    setCamera(fitCluster(marker.events, camera, visibleSize));
   }
 
   return {
@@ -100,10 +97,9 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
     changeFilters,
     sheetPosition,
     setSheetPosition,
-    selectedEvents,
-    selectedEventId,
-    clearSelection: () => setSelectedIds([]),
-    markers: position ? [buildLocationMarker(position), ...eventMarkers] : eventMarkers,
+    selectedEvent,
+    clearSelection: () => setSelectedId(null),
+    markers: position ? [...buildLocationMarkers(position), ...eventMarkers] : eventMarkers,
     pressEvent,
     pressMarker,
   };

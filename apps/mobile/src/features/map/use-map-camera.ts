@@ -1,6 +1,7 @@
 import {
   DEFAULT_CAMERA,
   fitSurroundings,
+  isInView,
   type Camera,
   type Coordinates,
   type Event,
@@ -16,18 +17,32 @@ interface MapCameraOptions {
   visibleSize: Size;
 }
 
-/** Centres on the device, else the home event, as each becomes known, until the user moves the map. */
+/** Centres on the device, else the home event, and keeps the device in view, until the user moves the map. */
 export function useMapCamera({ events, position, homeEvent, visibleSize }: MapCameraOptions) {
   const anchor = position ?? homeEvent;
   const anchorKey = `${position ? 'device' : homeEvent?.id}/${events.length > 0}`;
   const fitAnchor = () => (anchor ? fitSurroundings(anchor, events, visibleSize) : DEFAULT_CAMERA);
 
   const [camera, setCamera] = useState<Camera>(fitAnchor);
-  const [centredAnchorKey, setCentredAnchorKey] = useState(anchorKey);
+  const [centeredAnchorKey, setCenteredAnchorKey] = useState(anchorKey);
+  const [previousPosition, setPreviousPosition] = useState(position);
   const [isUserControlled, setIsUserControlled] = useState(false);
-  if (anchorKey !== centredAnchorKey) {
-    setCentredAnchorKey(anchorKey);
+  if (anchorKey !== centeredAnchorKey) {
+    setCenteredAnchorKey(anchorKey);
     if (anchor && !isUserControlled) setCamera(fitAnchor());
+  }
+  if (position !== previousPosition) {
+    setPreviousPosition(position);
+    if (position && previousPosition && !isUserControlled) {
+      const hasLeftView =
+        isInView(previousPosition, camera, visibleSize) && !isInView(position, camera, visibleSize);
+      if (hasLeftView) setCamera(fitAnchor());
+    }
+  }
+
+  function recenter() {
+    setIsUserControlled(false);
+    setCamera(fitAnchor());
   }
 
   return {
@@ -37,6 +52,6 @@ export function useMapCamera({ events, position, homeEvent, visibleSize }: MapCa
     /** Stops a late position from moving the map away from what the user is looking at. */
     takeControl: () => setIsUserControlled(true),
     releaseControl: () => setIsUserControlled(false),
-    recentre: anchor && (() => setCamera(fitAnchor())),
+    recenter: anchor && recenter,
   };
 }

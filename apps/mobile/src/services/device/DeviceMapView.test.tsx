@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { ColorSchemeContext, type ColorScheme } from '@/theme';
@@ -20,7 +20,7 @@ jest.mock('react-native-maps', () => {
     },
     Marker(props: object) {
       mockRenderMarker(props);
-      return <View {...props} />;
+      return <View testID="native-marker" {...props} />;
     },
   };
 });
@@ -132,10 +132,17 @@ test('reports a pressed marker by its key', () => {
   renderReadyMap();
 
   fireEvent(getNativeMap(), 'markerPress', {
-    nativeEvent: { id: screen.getByLabelText('Bushy Park').props.identifier },
+    nativeEvent: { id: screen.getByTestId('native-marker').props.identifier },
   });
 
   expect(baseProps.onMarkerPress).toHaveBeenCalledWith('pin/1');
+});
+
+test('labels the content of a marker, which is the view that VoiceOver reaches', () => {
+  renderReadyMap();
+
+  const marker = within(screen.getByTestId('native-marker'));
+  expect(marker.getByRole('button', { name: 'Bushy Park' })).toHaveTextContent('B');
 });
 
 test('renders a marker again only when it changes', () => {

@@ -8,7 +8,7 @@ import { motion, useTheme } from '@/theme';
 
 import type { MapMarker, MapViewProps } from '../map-view';
 
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** The region is a thin strip, so that the width alone sets the zoom, whatever the padding. */
 function toRegion({ lat, lng, zoom }: Camera, width: number): Region {
@@ -32,13 +32,14 @@ const DeviceMarker = memo(
       <Marker
         identifier={marker.key}
         coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-        anchor={CENTRE_ANCHOR}
+        anchor={CENTER_ANCHOR}
         zIndex={marker.zIndex}
-        accessibilityLabel={marker.label}
         tracksViewChanges
       >
-        {/* Android takes the bitmap's size from the first native child. */}
-        <View collapsable={false}>{marker.content}</View>
+        {/* Android takes the bitmap's size from this view, and iOS ignores a label on the Marker itself. */}
+        <View collapsable={false} accessible={!!marker.label} role="button" aria-label={marker.label}>
+          {marker.content}
+        </View>
       </Marker>
     );
   },
@@ -97,7 +98,11 @@ function NativeMap({ camera, size, padding, markers, onCameraChange, onMarkerPre
   );
 }
 
-/** Apple Maps on iOS and Google Maps on Android, which reads its colour scheme only when it is created. */
+/**
+ * Apple Maps on iOS and Google Maps on Android, which reads its colour scheme only when it is created.
+ * react-native-maps is newer than Expo's version, whose Android view loses track of a marker that is
+ * inserted before another one or changed on a hidden tab.
+ */
 export function DeviceMapView(props: MapViewProps) {
   return <NativeMap key={useTheme().scheme} {...props} />;
 }
