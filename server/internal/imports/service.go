@@ -25,7 +25,7 @@ import (
 // MaxPageByteCount is the size limit of an uploaded page.
 const MaxPageByteCount = 5 << 20
 
-// Parsing the worst page within the limits occupies about 50 MB.
+// Parsing the worst page within the limits occupies tens of megabytes.
 const maxConcurrentParseCount = 1
 
 // Service imports pages.

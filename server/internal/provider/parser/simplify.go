@@ -8,8 +8,8 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
-// A history of 1,000 results has about 27,000 tags.
-const maxTagCount = 200_000
+// A history of 1,000 results has about 27,000 tags. The limit keeps the tree of any page near 30 MB.
+const maxTagCount = 100_000
 
 var retainedAttributes = []string{"aria-sort", "class", "href", "id"}
 

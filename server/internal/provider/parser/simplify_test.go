@@ -9,7 +9,7 @@ import (
 )
 
 func TestPageWithTooManyTagsIsRejected(t *testing.T) {
-	_, err := parser.ParseSavedHistory([]byte(samplePage+strings.Repeat("<p>", 200_000)), athleteID, now)
+	_, err := parser.ParseSavedHistory([]byte(samplePage+strings.Repeat("<p>", 100_000)), athleteID, now)
 	assertErrorIs(t, err, parser.ErrWrongPage)
 }
 
