@@ -10,8 +10,6 @@ import (
 	"time"
 
 	"saturdayfive/server/internal/catalogue"
-	"saturdayfive/server/internal/config"
-	"saturdayfive/server/internal/store"
 )
 
 // parseArguments returns the single operand in args, which may precede or follow the options.
@@ -39,11 +37,7 @@ func parseArguments(flags *flag.FlagSet, operandName string, args []string) (ope
 
 // runWithCatalogue gives run a service that has a database but no provider.
 func runWithCatalogue(ctx context.Context, run func(*catalogue.Service) error) error {
-	settings, err := config.LoadDatabase()
-	if err != nil {
-		return err
-	}
-	pool, err := store.OpenMigrated(ctx, settings.DatabaseURL)
+	pool, err := openDatabase(ctx)
 	if err != nil {
 		return err
 	}
