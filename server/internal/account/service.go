@@ -30,6 +30,7 @@ type Service struct {
 	Now     func() time.Time
 	Logger  *slog.Logger
 
+	lookup      accountLookup
 	pendingMail sync.WaitGroup
 }
 

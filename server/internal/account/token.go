@@ -2,16 +2,12 @@ package account
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"saturdayfive/server/internal/domain"
-	"saturdayfive/server/internal/store"
 )
 
 const tokenLifetime = 30 * 24 * time.Hour
@@ -39,12 +35,9 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 	if err != nil {
 		return Identity{}, errInvalidToken
 	}
-	catalogueRevision, err := store.New(s.Pool).AuthenticateAccount(ctx, userID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return Identity{}, domain.ErrAccountDeleted
-	}
+	catalogueRevision, err := s.lookup.findAccount(ctx, s.Pool, userID)
 	if err != nil {
-		return Identity{}, fmt.Errorf("read account: %w", err)
+		return Identity{}, err
 	}
 	return Identity{UserID: userID, ExpiresAt: claims.ExpiresAt.Time, CatalogueRevision: catalogueRevision}, nil
 }

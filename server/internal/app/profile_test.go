@@ -111,6 +111,16 @@ func TestDeletedAccountRejectsItsTokenAndItsDeviceKeyStartsANewOne(t *testing.T)
 	assertEqual(t, false, relinked.Session.UserID == client.Session.UserID)
 }
 
+func TestConcurrentRequestsAreRejectedForTheDeletedAccountOnly(t *testing.T) {
+	server := apptest.Start(t, nil)
+	clients := []*apptest.Client{server.Link("A100"), server.Link("A100")}
+	clients[0].Send(http.MethodDelete, "/me", nil).RequireStatus(http.StatusNoContent)
+
+	counts := countStatuses(60, func(index int) apptest.Response { return clients[min(index%3, 1)].Get("/milestones") })
+
+	assertEqual(t, map[int]int{http.StatusUnauthorized: 20, http.StatusOK: 40}, counts)
+}
+
 func TestDeleteKeepsTheFilesOfOtherAccounts(t *testing.T) {
 	server := apptest.Start(t, nil)
 	uploadPage(server.Link("A200"), "A200", renderPage("A200")).RequireStatus(http.StatusOK)

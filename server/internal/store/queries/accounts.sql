@@ -1,6 +1,8 @@
--- name: AuthenticateAccount :one
+-- name: AuthenticateAccounts :many
 -- Returns no row for a deleted account. The revision saves GET /events a second round trip.
-SELECT c.revision AS catalogue_revision FROM user_profiles p, catalogue_state c WHERE p.user_id = $1;
+-- The subquery hides the length of the array, for which PostgreSQL would plan every execution again.
+SELECT p.user_id, (SELECT revision FROM catalogue_state)::bigint AS catalogue_revision
+FROM user_profiles p WHERE p.user_id = ANY((SELECT @user_ids::uuid[])::uuid[]);
 
 -- name: GetProfile :one
 SELECT * FROM user_profiles WHERE user_id = $1;
