@@ -1,3 +1,6 @@
+// Screens show dates and times in the device's time zone.
+process.env.TZ = 'Europe/London';
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -3,7 +3,7 @@ import type { FakeAccount } from '@dev/fake-server/state';
 import type { Athlete, Result } from '@saturday-five/shared';
 import { buildAthlete, buildResult } from '@saturday-five/shared/testing';
 
-import { createTestPhone } from './test-phone';
+import { createLinkedPhone } from './test-phone';
 
 /** Weekly results with ids and field sizes like the server's, spread over `eventCount` events. */
 export function buildServerResults(athleteId: string, resultCount: number, eventCount = 1): Result[] {
@@ -49,11 +49,10 @@ export const countRequests = ({ requests }: FakeServer, requestLine: string) =>
 
 /** A linked phone that is not running yet. Its server also knows A400, Priya S, who has no result. */
 export async function createFollowingPhone(followedIds: string[] = []) {
-  const phone = createTestPhone();
+  const phone = await createLinkedPhone();
   addAthlete(phone.server, { id: 'A400', firstName: 'Priya', lastNameInitial: 'S' });
-  const account = await phone.link();
-  for (const athleteId of followedIds) addFollow(account, athleteId);
-  return { ...phone, account };
+  for (const athleteId of followedIds) addFollow(phone.account, athleteId);
+  return phone;
 }
 
 export async function launchFollowingPhone(followedIds: string[] = [], initialUrl = '/friends') {

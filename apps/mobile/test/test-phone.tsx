@@ -1,5 +1,6 @@
 import { createFakeServer } from '@dev/fake-server';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import cloneDeep from 'lodash/cloneDeep';
 
 import { signInWithNumber } from '@/features/session/session-actions';
 import { AppProviders } from '@/runtime/AppProviders';
@@ -12,7 +13,11 @@ export { screen };
 /** Saturday 9 January 2027 is the most recent event day in every screen test. */
 export const TEST_START_TIME = new Date('2027-01-11T12:00:00Z');
 
-beforeEach(() => void jest.useFakeTimers({ now: TEST_START_TIME }));
+const resetClock = () => void jest.useFakeTimers({ now: TEST_START_TIME });
+
+// The first call covers fixtures that a test file builds at module level.
+resetClock();
+beforeEach(resetClock);
 
 /** Advances the fake clock and lets pending requests, storage reads and renders finish. */
 export async function advanceTime(durationMs = 0) {
@@ -71,10 +76,25 @@ export function createTestPhone(server = createFakeServer()) {
   };
 }
 
-/** A phone that is linked to `athleteId` and running. */
-export async function launchLinkedPhone(initialUrl = '/', athleteId = 'A100') {
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+/** A phone that is linked to `athleteId` and not running yet. */
+export async function createLinkedPhone(athleteId = 'A100') {
   const phone = createTestPhone();
-  const account = await phone.link(athleteId);
+  return { ...phone, account: await phone.link(athleteId) };
+}
+
+export async function launchLinkedPhone(initialUrl = '/', athleteId = 'A100') {
+  const phone = await createLinkedPhone(athleteId);
   await phone.launch(initialUrl);
-  return { ...phone, account };
+  return phone;
+}
+
+/** Makes the server handle `route` at once, but deliver its response after `delayMs`. */
+export function delayResponses({ server }: TestPhone, route: string, delayMs: number): void {
+  const handleRoute = server.routes[route]!;
+  server.routes[route] = (request) => {
+    const response = cloneDeep(handleRoute(request));
+    return new Promise((resolve) => setTimeout(resolve, delayMs, response));
+  };
 }

@@ -13,6 +13,16 @@ export { FakeProblem } from './state';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
+/** Rejects as axios's own adapters do when `response` takes longer than the request's timeout. */
+function applyTimeout(response: unknown, config: InternalAxiosRequestConfig): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(reject, config.timeout, new AxiosError('Timeout', AxiosError.ETIMEDOUT, config));
+    Promise.resolve(response)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 /** An in-memory server behind an axios adapter, for screen tests and for the preview without Go. */
 export function createFakeServer() {
   const server = {
@@ -59,7 +69,7 @@ export function createFakeServer() {
       data: JSON.stringify(body),
     });
     try {
-      return buildResponse(200, await runRoute(requestLine, config));
+      return buildResponse(200, await applyTimeout(runRoute(requestLine, config), config));
     } catch (error) {
       if (!(error instanceof FakeProblem)) throw error;
       const { status, code } = error;

@@ -1,20 +1,25 @@
 import { getSaturday } from '@dev/fake-server';
 import { buildCancellation, buildResult } from '@saturday-five/shared/testing';
-import { advanceTime, createTestPhone, launchLinkedPhone, screen } from '@test/test-phone';
+import {
+  advanceTime,
+  createLinkedPhone,
+  delayResponses,
+  launchLinkedPhone,
+  screen,
+  type TestPhone,
+} from '@test/test-phone';
 import { act } from '@testing-library/react-native';
-
-type Phone = ReturnType<typeof createTestPhone>;
 
 const NEW_RESULT = buildResult({ runDate: '2027-01-10', timeSeconds: 1577 });
 const NEW_RESULT_LABEL = /^Last result, .*26 minutes 17 seconds/;
 
-async function acceptSocket({ server, services }: Phone) {
+async function acceptSocket({ server, services }: TestPhone) {
   services.liveSocket.accept();
   await advanceTime(1000);
   return server.requests.splice(0);
 }
 
-async function sendMessages({ services }: Phone, ...messages: object[]) {
+async function sendMessages({ services }: TestPhone, ...messages: object[]) {
   messages.forEach(services.liveSocket.send);
   await advanceTime(1000);
 }
@@ -56,13 +61,8 @@ test('a burst of messages about 100 friends reads the follow list once', async (
 });
 
 test('a message during the first load is not lost', async () => {
-  const phone = createTestPhone();
-  await phone.link();
-  const listResults = phone.server.routes['GET /athletes/:id/results']!;
-  phone.server.routes['GET /athletes/:id/results'] = (request) => {
-    const history = listResults(request);
-    return new Promise((resolve) => setTimeout(resolve, 3000, history));
-  };
+  const phone = await createLinkedPhone();
+  delayResponses(phone, 'GET /athletes/:id/results', 3000);
   await phone.launch();
 
   phone.server.state.results.push(NEW_RESULT);
@@ -84,8 +84,7 @@ test('neither a catch-up nor an events message downloads the catalogue again', a
 });
 
 test('an events message loads a catalogue that was empty', async () => {
-  const phone = createTestPhone();
-  await phone.link();
+  const phone = await createLinkedPhone();
   phone.server.state.events = [];
   await phone.launch('/map');
   await acceptSocket(phone);
