@@ -6,6 +6,7 @@ const SERVER_ERROR = 'Our server is having trouble. Try again in a moment.';
 const MESSAGES: Record<ApiErrorCode, string> = {
   network: 'We can’t reach the server. Check your connection.',
   timeout: 'The server took too long to answer.',
+  cancelled: 'You signed out before that finished.',
   invalid_response:
     'We got an answer we didn’t expect. If you’re on public Wi-Fi, you may need to sign in to it.',
   internal_error: SERVER_ERROR,

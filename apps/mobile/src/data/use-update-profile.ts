@@ -8,6 +8,8 @@ export function useUpdateProfile() {
   return useMutation({
     mutationFn: api.updateProfile,
     async onSuccess(profile, changes) {
+      // A read that started before the save would bring the old profile back.
+      await queryClient.cancelQueries(queries.profile());
       queryClient.setQueryData(queries.profile().queryKey, profile);
       if (changes.linkedAthleteId) void queryClient.invalidateQueries(queries.follows());
       if (changes.homeEventId !== undefined) {

@@ -17,7 +17,7 @@ import { createSerialRunner } from './serial-runner';
 import { readStoredValue, writeStoredValue, type StoredValue } from './stored-value';
 
 /** Android's AsyncStorage holds 6 MB. The rest is for the catalogue, the user's own data and SQLite. */
-export const FRIEND_HISTORY_BUDGET_BYTES = 4_000_000;
+const FRIEND_HISTORY_BUDGET_BYTES = 4_000_000;
 
 /** An evicted history keeps its entry with a byteCount of 0, so that it is not prefetched again unchanged. */
 const indexEntrySchema = z.object({ athleteId: z.string(), fingerprint: z.string(), byteCount: z.number() });

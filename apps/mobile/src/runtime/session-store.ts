@@ -19,7 +19,7 @@ const sessionSchema = z.object({
 
 export type StoredSession = z.infer<typeof sessionSchema>;
 
-export const STORED_SESSION: StoredValue<StoredSession | null> = {
+const STORED_SESSION: StoredValue<StoredSession | null> = {
   key: 'session.v1',
   schema: sessionSchema.nullable(),
   defaultValue: null,
@@ -40,12 +40,16 @@ export async function loadSessionStore(secureStorage: SecureStorage) {
     store.setState({ session });
   }
 
-  /** Waits for earlier writes, so that it cannot bring back a session that is being signed out. */
+  /**
+   * Waits for earlier writes, so that it cannot bring back a session that is being signed out. The changes
+   * come from the server, so they apply even if the write fails: the next launch receives them again.
+   */
   function updateSession(getChanges: (session: StoredSession) => Partial<StoredSession>): Promise<void> {
     return runSerially(async () => {
       const { session } = store.getState();
       const updatedSession = session && { ...session, ...getChanges(session) };
-      if (!shallow(session, updatedSession)) await writeSession(updatedSession);
+      if (shallow(session, updatedSession)) return;
+      await writeSession(updatedSession).catch(() => store.setState({ session: updatedSession }));
     });
   }
 

@@ -1,9 +1,9 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, isCancel } from 'axios';
 
 import type { ProblemCode } from './generated/types.gen';
 import { zProblem } from './generated/zod.gen';
 
-export type ApiErrorCode = ProblemCode | 'timeout' | 'network' | 'invalid_response';
+export type ApiErrorCode = ProblemCode | 'timeout' | 'network' | 'invalid_response' | 'cancelled';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -18,6 +18,7 @@ export class ApiError extends Error {
 }
 
 export function toApiError(error: unknown): ApiError {
+  if (isCancel(error)) return new ApiError('cancelled', null);
   if (!isAxiosError(error)) return new ApiError('network', null);
   if (!error.response) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network', null);
 

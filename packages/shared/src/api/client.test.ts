@@ -1,6 +1,7 @@
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { getAdapter, type AxiosAdapter } from 'axios';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { buildAthlete } from '../testing';
@@ -8,12 +9,13 @@ import { createApiClient } from './client';
 
 let server: Server;
 
-async function createClient(listener: RequestListener) {
+async function createClient(listener: RequestListener, adapter?: AxiosAdapter) {
   server = createServer(listener);
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const onUnauthorized = vi.fn();
   const api = createApiClient({
     baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    adapter,
     getToken: () => 'token-1',
     onUnauthorized,
     onRequestFailed: vi.fn(),
@@ -60,4 +62,20 @@ test('maps a 502 from a proxy to service_unavailable', async () => {
 test('maps a dropped connection to a network error', async () => {
   const { api } = await createClient((request) => request.destroy());
   await expect(api.getProfile()).rejects.toMatchObject({ code: 'network', status: null });
+});
+
+test('maps an unanswered request to a timeout', async () => {
+  const sendWithShortTimeout: AxiosAdapter = (config) => getAdapter('http')({ ...config, timeout: 20 });
+  const { api } = await createClient(() => {}, sendWithShortTimeout);
+  await expect(api.getProfile()).rejects.toMatchObject({ code: 'timeout', status: null });
+});
+
+test('cancelRequests rejects the requests in progress, but no later one', async () => {
+  const { api } = await createClient(respondWith(200, buildAthlete()));
+  const cancelledRequest = api.getAthlete('A100');
+
+  api.cancelRequests();
+
+  await expect(cancelledRequest).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(api.getAthlete('A100')).resolves.toMatchObject({ id: 'A100' });
 });

@@ -9,10 +9,11 @@ export { REQUEST_TIMEOUT_MS, type FailedRequest } from './http';
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
-/** Methods are named after the OpenAPI operation ids. Each rejects with an ApiError. */
+/** Request methods are named after the OpenAPI operation ids. Each rejects with an ApiError. */
 export function createApiClient(options: HttpOptions) {
   const http = createHttp(options);
   return {
+    cancelRequests: http.cancelRequests,
     ...createAuthApi(http),
     ...createAthleteApi(http),
     ...createEventApi(http),

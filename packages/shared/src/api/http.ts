@@ -33,20 +33,34 @@ export function createHttp({ baseUrl, adapter, getToken, onUnauthorized, onReque
     transitional: { clarifyTimeoutError: true },
   });
 
+  let controller = new AbortController();
+
   async function request(method: Method, path: string, config: AxiosRequestConfig) {
     const token = path.startsWith('/auth/') ? null : getToken();
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     try {
-      return await instance.request<unknown>({ ...config, method, url: path, headers });
+      return await instance.request<unknown>({
+        ...config,
+        method,
+        url: path,
+        headers,
+        signal: controller.signal,
+      });
     } catch (cause) {
       const error = toApiError(cause);
-      onRequestFailed({ method, path, error });
+      if (error.code !== 'cancelled') onRequestFailed({ method, path, error });
       if (token && error.code === 'unauthorized') onUnauthorized(token);
       throw error;
     }
   }
 
   return {
+    /** Makes every request in progress reject with the code "cancelled". */
+    cancelRequests(): void {
+      controller.abort();
+      controller = new AbortController();
+    },
+
     /** Sends a request whose response has no body. */
     async send(method: Method, path: string, config: AxiosRequestConfig = {}): Promise<void> {
       await request(method, path, config);

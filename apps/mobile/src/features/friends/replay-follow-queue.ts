@@ -13,7 +13,7 @@ import { createAccountCheck, removeFollow, sendFollow } from './follow-actions';
 import { dequeueFollow, enqueueFollow, isPendingFollow, readFollowQueue } from './follow-queue';
 
 function isRetryable(error: unknown): boolean {
-  return isConnectionError(error) || hasErrorCode(error, 'unauthorized', 'rate_limited');
+  return isConnectionError(error) || hasErrorCode(error, 'unauthorized', 'rate_limited', 'cancelled');
 }
 
 /** Resolves with the server's rejection, or null on success. Rejects when a later attempt can succeed. */

@@ -4,11 +4,11 @@ import { CelebrationHost } from '@/features/achievements/CelebrationHost';
 import { FollowQueueWorker } from '@/features/friends/FollowQueueWorker';
 import { LiveUpdates } from '@/features/live/LiveUpdates';
 import { usePushMessages } from '@/features/notifications/use-push-messages';
-import { useSessionUpkeep } from '@/features/session/use-session-upkeep';
+import { useSessionSync } from '@/features/session/use-session-sync';
 import { LinkedAthleteIdContext, useSession } from '@/runtime';
 
 function AccountStack() {
-  useSessionUpkeep();
+  useSessionSync();
   usePushMessages();
   return (
     <>

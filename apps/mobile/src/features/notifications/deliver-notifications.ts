@@ -26,9 +26,8 @@ export function resetHandledIds(runtime: Runtime, ids: string[] | null): Promise
 
 /** Shows the account's notifications that this phone has not handled yet, oldest first. */
 export function deliverNotifications(runtime: Runtime): Promise<void> {
-  const { api, services, session } = runtime;
+  const { api, services } = runtime;
   return runSerially(async () => {
-    const userId = session.getSession()?.userId;
     const storedIds = await readHandledIds(runtime);
     if (!storedIds) return;
 
@@ -38,7 +37,8 @@ export function deliverNotifications(runtime: Runtime): Promise<void> {
     let handledIds = storedIds.filter((storedId) => notifications.some(({ id }) => id === storedId));
 
     for (const notification of notifications.filter(({ id }) => !storedIds.includes(id)).reverse()) {
-      if (session.getSession()?.userId !== userId) return;
+      // Sign-out removes the stored ids, but does not reach the session of the background task's runtime.
+      if (!(await readHandledIds(runtime))) return;
       if (isPermitted) await services.pushGateway.showNotification(notification);
       handledIds = [...handledIds, notification.id];
       await saveAccountValue(runtime, STORED_HANDLED_IDS, handledIds);

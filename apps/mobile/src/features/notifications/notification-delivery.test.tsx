@@ -1,7 +1,14 @@
 import { getSaturday } from '@dev/fake-server';
 import { buildCancellation, buildResult } from '@saturday-five/shared/testing';
 import { buildNotification } from '@test/build-notification';
-import { advanceTime, createTestPhone, launchLinkedPhone, press, screen } from '@test/test-phone';
+import {
+  advanceTime,
+  createLinkedPhone,
+  createTestPhone,
+  launchLinkedPhone,
+  press,
+  screen,
+} from '@test/test-phone';
 import { act } from '@testing-library/react-native';
 
 import { signOut } from '@/features/session/session-actions';
@@ -71,21 +78,20 @@ describe('delivery', () => {
     expect(shownTitles).toEqual([]);
   });
 
-  test('a check that finishes after sign-out shows nothing', async () => {
-    const { server, runtime, shownTitles } = await createOptedInPhone();
+  test('a background check that finishes after sign-out shows nothing', async () => {
+    const { server, services, runtime, shownTitles } = await createOptedInPhone();
     server.routes['GET /notifications'] = async () => {
       await signOut(runtime);
       return { notifications: [buildNotification('Late')] };
     };
 
-    await deliverNotifications(runtime);
+    await runBackgroundCheck(services);
 
     expect(shownTitles).toEqual([]);
   });
 
   test('a phone that has not opted in sends no request', async () => {
-    const phone = createTestPhone();
-    await phone.link();
+    const phone = await createLinkedPhone();
 
     await runBackgroundCheck(phone.services);
 

@@ -18,8 +18,12 @@ function readDeviceKey({ services }: Runtime) {
 }
 
 /** The one reset routine: it runs after sign-out and before another account signs in. */
-async function clearAccountData({ services, queries, queryClient }: Runtime) {
-  await clearAccountStorage(services.storage);
+async function clearAccountData({ api, services, queries, queryClient, toasts }: Runtime) {
+  // A late response, or a toast's Undo, would otherwise apply to the next account.
+  api.cancelRequests();
+  toasts.getState().dismissToast();
+  // Rows that cannot be removed must not block sign-in. No other account can read them.
+  await clearAccountStorage(services.storage).catch(services.crashReporter.reportError);
   const [publicKey] = queries.authMethods().queryKey;
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== publicKey });
   queryClient.getMutationCache().clear();
@@ -59,11 +63,14 @@ export async function renewTokenIfDue(runtime: Runtime): Promise<void> {
   const current = session.getSession();
   if (!current?.token || Date.now() - current.tokenIssuedAt < TOKEN_RENEWAL_AGE_MS) return;
 
-  // Another phone may have changed the account's number, and the old number would open a new account.
-  const { linkedAthleteId } = await api.getProfile();
+  // Linking without the device key, or with a number that another phone has replaced, opens a new account.
   const deviceKey = await readDeviceKey(runtime);
+  if (!deviceKey) return;
+  const { linkedAthleteId } = await api.getProfile();
   const renewed = await api.linkAthlete({ athleteId: linkedAthleteId, deviceKey, allowUnverified: true });
-  if (renewed.userId === session.getSession()?.userId) await startSession(runtime, renewed);
+  await session.updateSession(({ userId }) =>
+    userId === renewed.userId ? { token: renewed.token, tokenIssuedAt: Date.now() } : {},
+  );
 }
 
 export async function signOut(runtime: Runtime): Promise<void> {

@@ -1,6 +1,10 @@
 import { FAKE_CODE } from '@dev/fake-server';
+import { addFollow } from '@test/friend-fixtures';
 import {
+  advanceTime,
+  createLinkedPhone,
   createTestPhone,
+  delayResponses,
   launchLinkedPhone,
   press,
   pressTab,
@@ -12,15 +16,9 @@ import {
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function createPhoneWithFollow() {
-  const phone = createTestPhone();
-  const account = await phone.link('A100');
-  account.follows.push({
-    athleteId: 'A300',
-    nickname: 'Sammy',
-    isFamily: false,
-    addedAt: new Date().toISOString(),
-  });
-  return { ...phone, account };
+  const phone = await createLinkedPhone();
+  addFollow(phone.account, 'A300', { nickname: 'Sammy' });
+  return phone;
 }
 
 async function signOutFromSettings() {
@@ -66,7 +64,61 @@ describe('sign-out', () => {
   });
 });
 
+describe('the next account', () => {
+  test('is not changed by a late response to the previous one', async () => {
+    const phone = await launchLinkedPhone('/settings');
+    delayResponses(phone, 'PUT /profile', 2000);
+    await press(/^Home event/);
+    await press(/^Winchester/, 'radio');
+    await signOutFromSettings();
+    await submitNumber('A200');
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('Hello, Kim')).toBeOnTheScreen();
+  });
+
+  test('is not offered the previous one’s Undo', async () => {
+    await (await createPhoneWithFollow()).launch('/athletes/A300');
+    await press('Remove friend');
+    await press('Settings');
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+
+    await signOutFromSettings();
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  test('opens without the previous one’s follows when storage cannot be cleared', async () => {
+    const phone = await createPhoneWithFollow();
+    await phone.launch('/settings');
+    phone.services.storage.getAllKeys = () => Promise.reject(new Error('database disk image is malformed'));
+    await signOutFromSettings();
+
+    await submitNumber('A200');
+    await pressTab('Friends');
+
+    expect(screen.getByText('Saturdays are better together')).toBeOnTheScreen();
+  });
+});
+
 describe('token', () => {
+  test('a 401 leads to Welcome even when secure storage is full', async () => {
+    const phone = await createLinkedPhone();
+    phone.server.state.tokens.clear();
+    phone.services.secureStorage.limits.totalBytes = 0;
+    await phone.launch();
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
+  });
+
+  test('renewal without the device key opens no second account', async () => {
+    const phone = await createLinkedPhone();
+    phone.services.secureStorage.items.delete('device-key.v1');
+    jest.setSystemTime(TEST_START_TIME.getTime() + 8 * DAY_MS);
+    await phone.launch();
+    expect(phone.server.state.accounts).toEqual([phone.account]);
+  });
+
   test('a 401 leads to Welcome, where Continue restores the follows', async () => {
     const phone = await createPhoneWithFollow();
     phone.server.state.tokens.clear();

@@ -7,7 +7,7 @@ import { useIsForeground, useIsOnline, useLinkedAthleteId, useRuntime } from '@/
 import { renewTokenIfDue } from './session-actions';
 
 /** Renews the token, and keeps the stored number and name equal to the account's. */
-export function useSessionUpkeep(): void {
+export function useSessionSync(): void {
   const runtime = useRuntime();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
