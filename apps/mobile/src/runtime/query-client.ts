@@ -1,9 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
+import { isConnectionError } from '@saturday-five/shared';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/react-query-persist-client';
 import identity from 'lodash/identity';
 
 import { getQuerySchema, QUERY_ROW_PREFIX } from './query-rows';
 import type { QueryStorage } from './query-storage';
+
+export const FAILED_QUERY_REFETCH_INTERVAL_MS = 30_000;
 
 /** Each query is its own storage row, read when a screen first needs it. */
 export function createQueryClient(queryStorage: QueryStorage): QueryClient {
@@ -25,6 +28,9 @@ export function createQueryClient(queryStorage: QueryStorage): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: false,
+        // No event announces that a failing server has recovered.
+        refetchInterval: ({ state }) =>
+          isConnectionError(state.error) && onlineManager.isOnline() && FAILED_QUERY_REFETCH_INTERVAL_MS,
       },
       mutations: { networkMode: 'always' },
     },

@@ -52,6 +52,7 @@ export function AnotherPhoneScreen() {
     queryKey: ['device-code'],
     queryFn: api.createDeviceCode,
     staleTime: 'static',
+    refetchInterval: false,
     gcTime: 0,
   });
 
