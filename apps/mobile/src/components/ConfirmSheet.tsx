@@ -27,7 +27,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     onClose,
   } = props;
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isLocked={isPending} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
       {error ? <Banner tone="warning" icon="warning" title={error} /> : null}
       <Button variant="destructive" label={confirmLabel} isLoading={isPending} onPress={onConfirm} />

@@ -14,9 +14,11 @@ import { OptionRow } from './OptionRow';
 import type { OptionPickerProps } from './OptionSheet';
 import { Screen } from './Screen';
 import { TextField } from './TextField';
+import { useCloseOnBlur } from './use-close-on-blur';
 
 /** Picks one option from a long, searchable list. It covers the screen for as long as it is rendered. */
 export function SearchPicker<T>({ title, options, value, onChange, onClose }: OptionPickerProps<T>) {
+  useCloseOnBlur(onClose);
   const insets = useSafeAreaInsets();
   const [searchTerm, setSearchTerm] = useState('');
   const searchKeys = useMemo(() => options.map((option) => toSearchKey(option.label)), [options]);

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import {
@@ -51,6 +52,7 @@ function VerifiedEmail({ email }: { email: string }) {
 
 export function RecoveryEmailScreen() {
   const { api, queries, queryClient } = useRuntime();
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const verifiedEmail = useProfile().data?.recoveryEmail;
   const [pendingEmail, setPendingEmail] = useState<string>();
@@ -63,7 +65,8 @@ export function RecoveryEmailScreen() {
   async function verifyCode(code: string) {
     queryClient.setQueryData(queries.profile().queryKey, await api.verifyRecoveryEmail({ code }));
     showToast('Recovery email saved.');
-    navigateBack();
+    // The user can have gone back during the request.
+    if (navigation.isFocused()) navigateBack();
   }
 
   return (

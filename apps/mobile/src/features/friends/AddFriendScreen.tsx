@@ -43,7 +43,7 @@ export function AddFriendScreen() {
   });
 
   function submitFollow(allowUnverified = false) {
-    const athleteId = numberInput.validate();
+    const athleteId = numberInput.validateNumber();
     if (!athleteId || add.isPending) return;
     add.mutate({ athleteId, nickname: parseNickname(nickname), isFamily, allowUnverified });
   }

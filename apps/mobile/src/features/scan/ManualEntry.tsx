@@ -13,7 +13,7 @@ export function ManualEntry({ reason, onSubmit }: ManualEntryProps) {
   const input = useAthleteNumberInput();
 
   function submitNumber() {
-    const athleteId = input.validate();
+    const athleteId = input.validateNumber();
     if (athleteId) onSubmit(athleteId);
   }
 

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 let pendingReceiver: ((athleteId: string) => void) | null = null;
 
 /** Opens Scan. `onAthleteId` is called at most once, with the scanned or typed number. */
 export function openScanner(onAthleteId: (athleteId: string) => void): void {
   pendingReceiver = onAthleteId;
+  Keyboard.dismiss();
   router.push('/scan');
 }
 

@@ -23,7 +23,7 @@ export function useAthleteNumberInput(initialText = '') {
   }
 
   /** Returns the canonical number, or shows the format error and returns undefined. */
-  function validate(): string | undefined {
+  function validateNumber(): string | undefined {
     const parsed = parseAthleteNumber(text);
     if (parsed.error) showError(ATHLETE_NUMBER_MESSAGES[parsed.error]);
     else setError(null);
@@ -43,5 +43,5 @@ export function useAthleteNumberInput(initialText = '') {
     returnKeyType: 'go',
   } as const;
 
-  return { text, changeText, showError, validate, fieldProps };
+  return { text, changeText, showError, validateNumber, fieldProps };
 }

@@ -14,7 +14,7 @@ export function ChangeAthleteScreen() {
   const updateProfile = useUpdateProfile();
 
   function submitNumber(allowUnverified = false) {
-    const linkedAthleteId = input.validate();
+    const linkedAthleteId = input.validateNumber();
     if (!linkedAthleteId) return;
     if (linkedAthleteId === currentAthleteId) return input.showError('That number is already linked.');
     updateProfile.mutate(

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@saturday-five/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -28,6 +29,12 @@ function DeleteDataSheet({ onClose }: { onClose: () => void }) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => deleteAllData(runtime),
     onSuccess: () => showToast('Your data has been deleted.'),
+    onError(cause) {
+      // Welcome has replaced this sheet, which would look like a success.
+      if (hasErrorCode(cause, 'unauthorized')) {
+        showToast('Your session ended before we could delete your data. Sign in and try again.');
+      }
+    },
   });
   return (
     <ConfirmSheet

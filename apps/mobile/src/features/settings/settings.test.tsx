@@ -1,5 +1,15 @@
 import { FAKE_CODE } from '@dev/fake-server';
-import { advanceTime, createTestPhone, launchLinkedPhone, press, screen, typeText } from '@test/test-phone';
+import {
+  advanceTime,
+  createTestPhone,
+  delayResponses,
+  launchLinkedPhone,
+  press,
+  screen,
+  typeText,
+} from '@test/test-phone';
+import { act } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
 
 describe('home event', () => {
   async function chooseWinchester() {
@@ -53,6 +63,26 @@ describe('change athlete', () => {
     expect(await screen.findByLabelText(/^Last result, Kingston/)).toBeOnTheScreen();
   });
 
+  test('a profile read that started earlier does not bring the old athlete back', async () => {
+    const phone = await launchLinkedPhone('/settings');
+    delayResponses(phone, 'GET /profile', 2000);
+    phone.services.liveSocket.send({ topic: 'profile' });
+    await advanceTime(500);
+
+    await changeAthlete('A300');
+    await advanceTime(2000);
+
+    expect(screen.getByText('Hello, Sam')).toBeOnTheScreen();
+  });
+
+  test('a change on another phone reaches the barcode', async () => {
+    const { account, services } = await launchLinkedPhone('/barcode');
+    account.profile.linkedAthleteId = 'A300';
+    services.liveSocket.send({ topic: 'profile' });
+    await advanceTime(500);
+    expect(screen.getByRole('img', { name: 'Barcode for A300' })).toBeOnTheScreen();
+  });
+
   test('an unknown number changes nothing', async () => {
     const { account } = await launchLinkedPhone('/settings');
     await changeAthlete('A999');
@@ -70,6 +100,21 @@ describe('recovery email', () => {
     await typeText('Code', FAKE_CODE);
     await press('Verify');
     expect(screen.getByRole('button', { name: 'Recovery email, alex@example.com' })).toBeOnTheScreen();
+  });
+
+  test('a verification that ends after Back leaves Settings open', async () => {
+    const phone = await launchLinkedPhone('/settings');
+    delayResponses(phone, 'POST /me/recovery-email/verification', 1000);
+    await press(/^Recovery email/);
+    await typeText('Email address', 'alex@example.com');
+    await press('Send code');
+    await typeText('Code', FAKE_CODE);
+    await press('Verify');
+
+    await press('Back');
+    await advanceTime(1000);
+
+    expect(screen).toHavePathname('/settings');
   });
 
   test('a verified address can be removed', async () => {
@@ -111,6 +156,30 @@ describe('delete my data', () => {
     await confirmDeletion();
     await advanceTime(5000);
     expect([...services.storage.items.keys(), ...services.secureStorage.items.keys()]).toEqual([]);
+  });
+
+  test('the sheet cannot be dismissed while the server has not answered', async () => {
+    delayResponses(await launchLinkedPhone('/settings'), 'DELETE /me', 1000);
+    await confirmDeletion();
+    expect(screen.UNSAFE_getByType(BottomSheet).props.enablePanDownToClose).toBe(false);
+  });
+
+  test('Welcome forgets the number when the token is rejected before the response arrives', async () => {
+    const phone = await launchLinkedPhone('/settings');
+    delayResponses(phone, 'DELETE /me', 1000);
+    await confirmDeletion();
+
+    await act(async () => phone.services.liveSocket.close(4401));
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('Athlete number')).toHaveDisplayValue('');
+  });
+
+  test('with an expired token, Welcome says that nothing was deleted', async () => {
+    const { server } = await launchLinkedPhone('/settings');
+    server.state.tokens.clear();
+    await confirmDeletion();
+    expect(screen.getByText(/^Your session ended before we could delete/)).toBeOnTheScreen();
   });
 
   test('offline, it says so and clears nothing', async () => {

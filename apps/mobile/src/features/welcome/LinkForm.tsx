@@ -37,7 +37,7 @@ export function LinkForm() {
   });
 
   function submitNumber() {
-    const athleteId = input.validate();
+    const athleteId = input.validateNumber();
     if (athleteId && !link.isPending) link.mutate({ athleteId });
   }
 

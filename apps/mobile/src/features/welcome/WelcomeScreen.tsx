@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, FocusedStatusBar, KEYBOARD_CLEARANCE, Text } from '@/components';
+import { useSession } from '@/runtime';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 import { AppMark } from './AppMark';
@@ -14,6 +15,7 @@ import { TrackLanes } from './TrackLanes';
 export function WelcomeScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSessionExpired = useSession()?.token === null;
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
@@ -35,7 +37,8 @@ export function WelcomeScreen() {
           </Text>
         </View>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <LinkForm />
+          {/* During a deletion the token can be rejected first; the number must not stay in the field. */}
+          <LinkForm key={isSessionExpired ? 'expired' : 'new'} />
           <View>
             <Button
               variant="plain"
