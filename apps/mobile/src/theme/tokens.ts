@@ -78,7 +78,14 @@ export const radius = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
-export const motion = { fast: 150, base: 200, slow: 400, ring: 700, pressScale: 0.97 } as const;
+export const motion = {
+  fast: 150,
+  base: 200,
+  slow: 400,
+  ring: 700,
+  pressScale: 0.97,
+  pressOpacity: 0.55,
+} as const;
 
 export const shadows = {
   card: '0 4px 12px rgba(0, 0, 0, 0.04)',

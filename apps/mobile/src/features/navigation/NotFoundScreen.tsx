@@ -6,7 +6,7 @@ export function NotFoundScreen() {
   return (
     <ScrollScreen title="Saturday Five">
       <EmptyState icon="flag" title="Off the course" message="That link doesn’t lead anywhere in the app.">
-        <Button label="Go to Home" onPress={() => router.replace('/')} />
+        <Button label="Go to Home" onPress={() => router.replace('/start')} />
       </EmptyState>
     </ScrollScreen>
   );

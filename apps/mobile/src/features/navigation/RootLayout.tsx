@@ -10,7 +10,8 @@ export function RootLayout() {
   const { systemUi } = useServices();
   const { appearance } = useSettings();
   const { scheme, colors } = useTheme();
-  const isSignedIn = !!useSession()?.token;
+  const session = useSession();
+  const isSignedIn = !!session?.token;
 
   useEffect(() => systemUi.setAppearance(appearance, colors.background), [systemUi, appearance, colors]);
   useEffect(() => systemUi.hideSplashScreen(), [systemUi]);
@@ -31,7 +32,10 @@ export function RootLayout() {
           <Stack.Screen name="(guest)" options={{ animation: 'fade' }} />
         </Stack.Protected>
         <Stack.Screen name="scan" options={{ animation: 'slide_from_bottom' }} />
-        <Stack.Screen name="emergency-contact" />
+        <Stack.Protected guard={session !== null}>
+          <Stack.Screen name="emergency-contact" />
+        </Stack.Protected>
+        <Stack.Screen name="start" options={{ animation: 'none' }} />
       </Stack>
       <ToastHost />
     </ThemeProvider>

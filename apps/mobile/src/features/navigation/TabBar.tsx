@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components';
-import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, motion, radius, spacing } from '@/theme';
 
 import { TABS } from './tabs';
 
@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pill: { width: 46, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   selectedPill: { backgroundColor: colors.accent },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: motion.pressOpacity },
 }));
