@@ -1,1 +1,7 @@
-export { ImportScreen as default } from '@/features/import/ImportScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { ImportScreen } from '@/features/import/ImportScreen';
+
+export default function ImportRoute() {
+  return <ImportScreen initialAthleteId={useLocalSearchParams<{ athleteId?: string }>().athleteId} />;
+}

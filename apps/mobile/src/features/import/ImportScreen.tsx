@@ -13,10 +13,10 @@ import { ImportLayout } from './ImportLayout';
 import { ImportSuccess } from './ImportSuccess';
 import { useImport } from './use-import';
 
-export function ImportScreen() {
+export function ImportScreen({ initialAthleteId }: { initialAthleteId?: string }) {
   const linkedAthleteId = useLinkedAthleteId();
   const owners = useBarcodeOwners(linkedAthleteId);
-  const [selectedId, setSelectedId] = useState(linkedAthleteId);
+  const [selectedId, setSelectedId] = useState(initialAthleteId);
   const [isBrowserOpen, setIsBrowserOpen] = useState(false);
   const { athleteId, shortName } = owners.find((owner) => owner.athleteId === selectedId) ?? owners[0];
   const { data: summary, error, isPending, submittedAt, mutate: importPage, reset } = useImport(athleteId);

@@ -46,7 +46,7 @@ export function ImportSuccess({ athleteId, resultCount, submittedAt }: ImportSuc
 
   function openResults() {
     if (isOwn) router.dismissTo('/results');
-    else router.replace({ pathname: '/athletes/[id]', params: { id: athleteId } });
+    else router.dismissTo({ pathname: '/athletes/[id]', params: { id: athleteId } });
   }
 
   const footer = (

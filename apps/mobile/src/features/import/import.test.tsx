@@ -1,9 +1,19 @@
 import { FakeProblem } from '@dev/fake-server';
 import { buildResult } from '@saturday-five/shared/testing';
-import { advanceTime, createTestPhone, launchLinkedPhone, press, screen, typeText } from '@test/test-phone';
+import { addAthlete, addFollow } from '@test/friend-fixtures';
+import {
+  advanceTime,
+  createLinkedPhone,
+  createTestPhone,
+  launchLinkedPhone,
+  press,
+  screen,
+  typeText,
+} from '@test/test-phone';
 import { act, fireEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { RECENT_IMPORT_AGE_MS } from './recent-imports';
 import { MAX_PAGE_BYTE_COUNT } from './use-import';
 
 const UPLOAD = 'POST /athletes/A100/imports';
@@ -173,4 +183,46 @@ describe('a saved page', () => {
     expect(phone.server.requests).toContain('POST /athletes/A300/imports');
     expect(screen.getAllByText('26:17')).not.toHaveLength(0);
   });
+});
+
+describe('a profile whose results the provider refuses', () => {
+  async function openProfile(isFamily: boolean) {
+    const phone = await createLinkedPhone();
+    phone.server.state.providerStatus = 'refused';
+    addAthlete(phone.server, { id: 'A700', lastSyncedAt: null }, [buildResult({ athleteId: 'A700' })]);
+    addFollow(phone.account, 'A700', { isFamily });
+    await phone.launch('/athletes/A700');
+  }
+
+  test('offers the import of a family member, which returns to the profile', async () => {
+    await openProfile(true);
+
+    await press('Import their results');
+    await press('Choose a saved page');
+    await press('See results');
+
+    expect(screen).toHavePathname('/athletes/A700');
+    expect(screen.getByLabelText(/^Last result/)).toBeOnTheScreen();
+  });
+
+  test('offers no import for a friend', async () => {
+    await openProfile(false);
+    expect(screen.getByText('Couldn’t load results')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Import/)).toBeNull();
+  });
+});
+
+test.each([
+  [60_000, 0],
+  [RECENT_IMPORT_AGE_MS + 60_000, 1],
+])('%i ms after an import, a refusing provider causes %i banners', async (ageMs, expectedCount) => {
+  const phone = await createLinkedPhone();
+  phone.server.state.providerStatus = 'refused';
+  await phone.launch('/import');
+  await press('Choose a saved page');
+
+  jest.setSystemTime(Date.now() + ageMs);
+  await phone.launch();
+
+  expect(screen.queryAllByText('Results may be out of date')).toHaveLength(expectedCount);
 });

@@ -6,6 +6,7 @@ import { useRuntime, type Runtime } from '@/runtime';
 import type { PageBrowserHandle, PageFile, PageFiles } from '@/services';
 
 import { PageError } from './import-errors';
+import { recordImport } from './recent-imports';
 
 /** The server's limit. */
 export const MAX_PAGE_BYTE_COUNT = 5 * 1024 * 1024;
@@ -41,6 +42,7 @@ export function useImport(athleteId: string) {
       const file = await readPage(pageFiles, source);
       if (!file) return null;
       const summary = await uploadPage(runtime, athleteId, file);
+      await recordImport(runtime, athleteId);
       await refreshAthlete(runtime, athleteId);
       haptics.signalSuccess();
       return summary;

@@ -4,15 +4,21 @@ import { router } from 'expo-router';
 
 import { Button, EmptyState, QueryFallback, StaleBanner } from '@/components';
 import { useResults } from '@/data';
+import { useFollow } from '@/features/friends/use-follow';
+import { useHasRecentImport } from '@/features/import/recent-imports';
 import { useLinkedAthleteId } from '@/runtime';
 
-function ImportButton() {
+/** Renders nothing for an athlete who is neither the user nor family. */
+function ImportButton({ athleteId }: { athleteId: string }) {
+  const isOwn = useLinkedAthleteId() === athleteId;
+  const isFamily = useFollow(athleteId)?.isFamily;
+  if (!isOwn && !isFamily) return null;
   return (
     <Button
       variant="secondary"
       icon="download"
-      label="Import my results"
-      onPress={() => router.push('/import')}
+      label={isOwn ? 'Import my results' : 'Import their results'}
+      onPress={() => router.push({ pathname: '/import', params: { athleteId } })}
     />
   );
 }
@@ -32,27 +38,26 @@ export function ResultsFallback({
   otherQueries = [],
   skeletonHeights,
 }: ResultsFallbackProps) {
-  const isOwn = useLinkedAthleteId() === athleteId;
   return (
     <QueryFallback
       queries={[query, ...otherQueries]}
       errorTitle="Couldn’t load results"
       skeletonHeights={skeletonHeights}
     >
-      {isOwn && isProviderError(query.error) && <ImportButton />}
+      {isProviderError(query.error) && <ImportButton athleteId={athleteId} />}
     </QueryFallback>
   );
 }
 
 export function ResultsStaleBanner({ athleteId }: { athleteId: string }) {
   const query = useResults(athleteId);
-  const isOwn = useLinkedAthleteId() === athleteId;
+  const hasRecentImport = useHasRecentImport(athleteId);
   return (
     <StaleBanner
       query={query}
-      providerStatus={query.data?.providerStatus}
+      providerStatus={hasRecentImport ? 'ok' : query.data?.providerStatus}
       title="Results may be out of date"
-      providerAction={isOwn && <ImportButton />}
+      providerAction={<ImportButton athleteId={athleteId} />}
     />
   );
 }
