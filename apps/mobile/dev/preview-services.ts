@@ -17,11 +17,11 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 const connectivity: ObservedFlag = {
   subscribe(listener) {
-    const report = () => listener(navigator.onLine);
+    const reportState = () => listener(navigator.onLine);
     const subscription = new AbortController();
-    window.addEventListener('online', report, { signal: subscription.signal });
-    window.addEventListener('offline', report, { signal: subscription.signal });
-    report();
+    window.addEventListener('online', reportState, { signal: subscription.signal });
+    window.addEventListener('offline', reportState, { signal: subscription.signal });
+    reportState();
     return () => subscription.abort();
   },
 };

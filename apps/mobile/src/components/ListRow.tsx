@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  wrapping: { flexShrink: 1 },
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
 });

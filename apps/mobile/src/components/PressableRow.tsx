@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, motion, spacing } from '@/theme';
 
 interface PressableRowProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.md,
   },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: motion.pressOpacity },
 });
 
 /** The same layout for a row that is not pressable. */

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { useServices } from '@/runtime';
-import { createThemedStyles, MIN_TOUCH_SIZE, radius, shadows, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, motion, radius, shadows, spacing } from '@/theme';
 
 import { Text } from './Text';
 
@@ -64,7 +64,9 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
+    // Android drops the radius of a view that gains a background later.
+    backgroundColor: colors.fill,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.control },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: motion.pressOpacity },
 }));

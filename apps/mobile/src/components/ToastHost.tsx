@@ -67,5 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: motion.pressOpacity },
 }));

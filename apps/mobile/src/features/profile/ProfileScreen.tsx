@@ -19,7 +19,11 @@ function ScrollingTab({ athleteId, tab }: { athleteId: string; tab: keyof typeof
   const Content = SCROLLING_VIEWS[tab];
   const refreshControl = useRefreshControl([useResults(athleteId), useAthlete(athleteId)]);
   return (
-    <ScrollView contentContainerStyle={[styles.content, useContentPadding()]} refreshControl={refreshControl}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, useContentPadding()]}
+      refreshControl={refreshControl}
+    >
       <ResultsStaleBanner athleteId={athleteId} />
       <Content athleteId={athleteId} />
     </ScrollView>

@@ -2,7 +2,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { Text } from '@/components';
 import { useServices } from '@/runtime';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, motion, spacing } from '@/theme';
 
 const PROFILE_TABS = ['Overview', 'Results', 'Progress', 'Achievements'] as const;
 
@@ -63,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.background,
   },
   selected: { borderBottomColor: colors.text },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: motion.pressOpacity },
 }));

@@ -55,7 +55,7 @@ export function ResultHeroCard({ result, results, isLatest, onPress }: ResultHer
     <Card tone="hero" label={label} onPress={onPress}>
       <View style={styles.header}>
         <Text variant="label" color="onHeroSecondary" style={styles.date}>
-          {isLatest ? `Last result · ${date}` : date}
+          {isLatest ? `Last result · ${date.replaceAll(' ', '\u00A0')}` : date}
         </Text>
         {result.isJunior && <Chip tone="neutral" label="Junior 2k" />}
         {result.activityType !== 'run' && (

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -45,6 +46,8 @@ export function ResultList({ athleteId, header }: ResultListProps) {
   const results = query.data?.results;
   const [filter, setFilter] = useState(NO_FILTER);
   const items = useMemo(() => buildResultListItems(results ?? [], filter), [results, filter]);
+  const listRef = useRef<FlashListRef<ResultListItem>>(null);
+  useScrollToTop(listRef);
 
   function renderEmptyList() {
     if (!results)
@@ -63,6 +66,7 @@ export function ResultList({ athleteId, header }: ResultListProps) {
 
   return (
     <FlashList
+      ref={listRef}
       testID="result-list"
       keyboardShouldPersistTaps="handled"
       data={items}

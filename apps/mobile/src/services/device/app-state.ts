@@ -5,10 +5,10 @@ import type { ObservedFlag } from '../system';
 export const appState: ObservedFlag = {
   subscribe(listener) {
     // iOS ignores a brightness change from the background, so "inactive" already counts as left.
-    const report = () =>
+    const reportState = () =>
       listener(AppState.currentState !== 'background' && AppState.currentState !== 'inactive');
-    report();
-    const subscription = AppState.addEventListener('change', report);
+    reportState();
+    const subscription = AppState.addEventListener('change', reportState);
     return () => subscription.remove();
   },
 };
