@@ -18,6 +18,7 @@ export * from './navigate-back';
 export * from './OfflinePill';
 export * from './OptionRow';
 export * from './OptionSheet';
+export * from './PagedList';
 export * from './PressableRow';
 export * from './PressableScale';
 export * from './ProgressRing';

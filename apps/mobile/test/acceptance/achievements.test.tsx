@@ -1,5 +1,5 @@
 import { buildWeeklyResults } from '@saturday-five/shared/testing';
-import { launchWithResults, syncResults } from '@test/achievement-setup';
+import { launchWithResults, syncResults } from '@test/result-helpers';
 import { pressTab, screen } from '@test/test-phone';
 
 test('acceptance check 5: syncing a 25th result achieves the 25 badge and makes the next target 50', async () => {

@@ -7,7 +7,7 @@ export type Series = '5k' | 'junior';
 const DISTANCES_KM: Record<Series, number> = { '5k': 5, junior: 2 };
 const RECENT_RESULT_COUNT = 10;
 
-export function getSeries(result: Pick<Result, 'isJunior'>): Series {
+function getSeries(result: Pick<Result, 'isJunior'>): Series {
   return result.isJunior ? 'junior' : '5k';
 }
 

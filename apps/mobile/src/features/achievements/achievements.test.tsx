@@ -1,6 +1,6 @@
 import { FakeProblem } from '@dev/fake-server';
 import { buildEvent, buildWeeklyResults } from '@saturday-five/shared/testing';
-import { launchWithResults } from '@test/achievement-setup';
+import { launchWithResults } from '@test/result-helpers';
 import { advanceTime, createTestPhone, launchLinkedPhone, press, pressTab, screen } from '@test/test-phone';
 
 describe('Alphabet', () => {
@@ -23,7 +23,7 @@ describe('Alphabet', () => {
   test('a long sheet shows more results on request', async () => {
     await launchWithResults(buildWeeklyResults(10), '/achievements');
     await press(/^Letter B/);
-    await press('Show 6 more');
+    await press(/^Show 5 more/);
     expect(screen.getAllByTestId('result-row')).toHaveLength(10);
   });
 
@@ -112,12 +112,12 @@ describe('Stopwatch Bingo', () => {
 
 describe('Milestones', () => {
   test('a volunteer without results has the volunteer 25 badge', async () => {
-    await launchWithResults([], '/achievements?view=milestones', { volunteerCount: 25 });
+    await launchWithResults([], '/achievements?view=milestones', { athlete: { volunteerCount: 25 } });
     expect(await screen.findByLabelText('25 volunteer days badge, achieved')).toBeOnTheScreen();
   });
 
   test('junior comes first for a junior athlete', async () => {
-    await launchWithResults([], '/achievements?view=milestones', { isJunior: true });
+    await launchWithResults([], '/achievements?view=milestones', { athlete: { isJunior: true } });
     expect((await screen.findAllByLabelText(/Next target/))[0]).toHaveTextContent(/Junior 2kNext target 11/);
   });
 
@@ -126,6 +126,18 @@ describe('Milestones', () => {
     expect(
       await screen.findByLabelText('1,001 runs. Every milestone reached. Completed on 2 Jan 2027'),
     ).toBeOnTheScreen();
+  });
+
+  test('the walk card says how to add a walk', async () => {
+    await launchLinkedPhone('/achievements?view=milestones');
+    expect(await screen.findByText('Open a result to mark it as a walk')).toBeOnTheScreen();
+  });
+
+  test('a friend’s walk card says why it is empty', async () => {
+    await launchWithResults([], '/athletes/A300', { followedIds: ['A300'] });
+    await pressTab('Achievements');
+    await pressTab('Milestones');
+    expect(await screen.findByText('Only they can see which were walks')).toBeOnTheScreen();
   });
 
   test('a medal opens the result that reached it', async () => {
@@ -147,7 +159,7 @@ describe('Home', () => {
     ],
     ['a volunteer', 0, { volunteerCount: 49 }, '1 volunteer day to your 50. Every day of helping counts'],
   ])('the milestone card of %s', async (_, resultCount, athlete, expectedText) => {
-    await launchWithResults(buildWeeklyResults(resultCount), '/', athlete);
+    await launchWithResults(buildWeeklyResults(resultCount), '/', { athlete });
     expect(await screen.findByLabelText(`Next milestone: ${expectedText}`)).toBeOnTheScreen();
   });
 

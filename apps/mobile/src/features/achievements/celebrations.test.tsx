@@ -1,5 +1,5 @@
 import { buildResult, buildWeeklyResults } from '@saturday-five/shared/testing';
-import { launchWithResults, syncResults } from '@test/achievement-setup';
+import { launchWithResults, syncResults } from '@test/result-helpers';
 import { advanceTime, press, pressTab, screen } from '@test/test-phone';
 import { router } from 'expo-router';
 import { act } from 'expo-router/testing-library';

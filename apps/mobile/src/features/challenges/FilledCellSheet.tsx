@@ -1,12 +1,8 @@
-import { formatCount, formatInteger, type Result } from '@saturday-five/shared';
-import { useState } from 'react';
+import { formatCount, type Result } from '@saturday-five/shared';
 
-import { Button, ListGroup, SectionLabel, Sheet, Text } from '@/components';
+import { ListGroup, PagedList, SectionLabel, Sheet, Text } from '@/components';
 import { openResult } from '@/features/results/result-routes';
 import { ResultRow } from '@/features/results/ResultRow';
-
-const INITIAL_ROW_COUNT = 3;
-const ROWS_PER_PAGE = 25;
 
 interface FilledCellSheetProps {
   overline: string;
@@ -17,9 +13,7 @@ interface FilledCellSheetProps {
 }
 
 export function FilledCellSheet({ overline, title, results, onClose }: FilledCellSheetProps) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [sourceResult, ...laterResults] = results;
-  const hiddenCount = laterResults.length - rowCount;
 
   function renderRow(result: Result) {
     const showResult = () => {
@@ -33,21 +27,12 @@ export function FilledCellSheet({ overline, title, results, onClose }: FilledCel
     <Sheet overline={overline} title={title} onClose={onClose}>
       <SectionLabel>Filled by</SectionLabel>
       <ListGroup>{renderRow(sourceResult)}</ListGroup>
-      {laterResults.length > 0 ? (
-        <>
-          <SectionLabel>{`Matched ${formatCount(laterResults.length, 'more time')}`}</SectionLabel>
-          <ListGroup>{laterResults.slice(-rowCount).reverse().map(renderRow)}</ListGroup>
-        </>
-      ) : (
-        <Text variant="secondary">No other result matches yet.</Text>
-      )}
-      {hiddenCount > 0 && (
-        <Button
-          variant="secondary"
-          label={`Show ${formatInteger(Math.min(hiddenCount, ROWS_PER_PAGE))} more`}
-          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
-        />
-      )}
+      <PagedList
+        title={`Matched ${formatCount(laterResults.length, 'more time')}`}
+        items={laterResults.reverse()}
+        renderRow={renderRow}
+      />
+      {laterResults.length === 0 && <Text variant="secondary">No other result matches yet.</Text>}
     </Sheet>
   );
 }

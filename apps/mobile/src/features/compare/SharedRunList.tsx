@@ -10,8 +10,7 @@ import {
 } from '@saturday-five/shared';
 import { useMemo } from 'react';
 
-import { ListGroup, ListRow, PressableRow, SectionLabel, Text } from '@/components';
-import { PagedList } from '@/features/progress/PagedList';
+import { ListGroup, ListRow, PagedList, PressableRow, SectionLabel, Text } from '@/components';
 import { formatRunCount } from '@/features/progress/trend-text';
 import { openResult } from '@/features/results/result-routes';
 

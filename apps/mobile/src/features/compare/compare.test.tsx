@@ -1,12 +1,7 @@
 import { FakeProblem } from '@dev/fake-server';
 import { buildWeeklyResults } from '@saturday-five/shared/testing';
-import {
-  dragChartTo,
-  findChart,
-  getChartCanvas,
-  getSpokenSelection,
-  launchWithResults,
-} from '@test/chart-fixtures';
+import { dragChartTo, findChart, getChartCanvas, getSpokenSelection } from '@test/chart-helpers';
+import { launchWithResults } from '@test/result-helpers';
 import { press, pressTab, screen } from '@test/test-phone';
 import { VictoryLine } from 'victory-native';
 
@@ -23,7 +18,7 @@ const SAM_RESULTS = buildHistory('A300', [1380, { timeSeconds: 1320, eventId: '3
 const KIM_RESULTS = buildHistory('A200', [1800, 1900]);
 
 function openCompare(query = '', results = [...OWN_RESULTS, ...SAM_RESULTS, ...KIM_RESULTS]) {
-  return launchWithResults(`/compare${query}`, results, ['A300', 'A200']);
+  return launchWithResults(results, `/compare${query}`, { followedIds: ['A300', 'A200'] });
 }
 
 async function expectRunners(firstName: string, secondName: string) {
@@ -146,7 +141,7 @@ describe('chart and statistics', () => {
 
 describe('states without a chart', () => {
   test('without a follow it offers to add one', async () => {
-    await launchWithResults('/compare', OWN_RESULTS);
+    await launchWithResults(OWN_RESULTS, '/compare');
 
     await press('Add a friend');
 

@@ -5,16 +5,17 @@ import {
   Button,
   EmptyState,
   navigateBack,
+  PagedList,
   QueryFallback,
   ScrollScreen,
   StaleBanner,
 } from '@/components';
 import { useCancellations, useResults } from '@/data';
+import { ResultRow } from '@/features/results/ResultRow';
 import { useLinkedAthleteId } from '@/runtime';
 
 import { EventCancellations } from './EventCancellations';
 import { EventFacts } from './EventFacts';
-import { EventResults } from './EventResults';
 import { EventSummaryCard } from './EventSummaryCard';
 import { SetHomeEventButton } from './SetHomeEventButton';
 import { useEventContext } from './use-event-context';
@@ -39,7 +40,11 @@ function EventContent({ event, context }: { event: EventDetail; context: EventCo
       <EventSummaryCard event={event} status={status} results={results} />
       <EventFacts event={event} />
       <SetHomeEventButton event={event} isHome={status.isHome} />
-      <EventResults results={results} />
+      <PagedList
+        title="Your runs here"
+        items={results}
+        renderRow={(result) => <ResultRow key={result.id} result={result} showsYear />}
+      />
     </>
   );
 }

@@ -11,13 +11,16 @@ import {
   ALL_MILESTONES_REACHED,
   CATEGORY_TEXT,
   describeOutlook,
+  describePrivateCategory,
   formatCategoryCount,
 } from './milestone-text';
 
-export function MilestoneCard({ progress }: { progress: MilestoneProgress }) {
+export function MilestoneCard({ progress, isOwn }: { progress: MilestoneProgress; isOwn: boolean }) {
   const styles = useStyles();
   const { category, count, nextThreshold } = progress;
-  const outlook = describeOutlook(progress, useToday());
+  const today = useToday();
+  const outlook =
+    (!isOwn && count === 0 && describePrivateCategory(category)) || describeOutlook(progress, today);
   const target =
     nextThreshold === null ? ALL_MILESTONES_REACHED : `Next target ${formatInteger(nextThreshold)}`;
 

@@ -1,4 +1,5 @@
 import { ResultsFallback } from '@/features/results/ResultsStatus';
+import { useLinkedAthleteId } from '@/runtime';
 
 import { MilestoneCard } from './MilestoneCard';
 import { useMilestoneProgress } from './use-milestone-progress';
@@ -6,6 +7,7 @@ import { useMilestoneProgress } from './use-milestone-progress';
 /** One card per category, for a ScrollScreen. */
 export function MilestonesView({ athleteId }: { athleteId: string }) {
   const { progress, resultsQuery, athleteQuery, definitionsQuery } = useMilestoneProgress(athleteId);
+  const isOwn = useLinkedAthleteId() === athleteId;
   if (!progress) {
     return (
       <ResultsFallback
@@ -17,6 +19,6 @@ export function MilestonesView({ athleteId }: { athleteId: string }) {
     );
   }
   return progress.map((categoryProgress) => (
-    <MilestoneCard key={categoryProgress.category} progress={categoryProgress} />
+    <MilestoneCard key={categoryProgress.category} progress={categoryProgress} isOwn={isOwn} />
   ));
 }

@@ -20,8 +20,8 @@ interface CategoryText {
 
 export const CATEGORY_TEXT: Record<MilestoneCategory, CategoryText> = {
   run: { title: 'Runs', unit: 'run', icon: 'flag', rule: 'Every 5k finish counts' },
-  walk: { title: 'Walks', unit: 'walk', icon: 'footprints', rule: 'Counts results marked as a walk' },
-  jog: { title: 'Jogs', unit: 'jog', icon: 'gauge', rule: 'Counts results marked as a jog' },
+  walk: { title: 'Walks', unit: 'walk', icon: 'footprints', rule: 'Open a result to mark it as a walk' },
+  jog: { title: 'Jogs', unit: 'jog', icon: 'gauge', rule: 'Open a result to mark it as a jog' },
   volunteer: {
     title: 'Volunteering',
     unit: 'volunteer day',
@@ -30,6 +30,11 @@ export const CATEGORY_TEXT: Record<MilestoneCategory, CategoryText> = {
   },
   junior: { title: 'Junior 2k', unit: 'junior run', icon: 'junior', rule: 'Every junior 2k finish counts' },
 };
+
+/** A walk or jog mark belongs to the account that made it, so a follower cannot see it. */
+export function describePrivateCategory(category: MilestoneCategory): string | undefined {
+  return category === 'walk' || category === 'jog' ? `Only they can see which were ${category}s` : undefined;
+}
 
 export const ALL_MILESTONES_REACHED = 'Every milestone reached';
 

@@ -11,10 +11,9 @@ import {
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableRow, Text } from '@/components';
+import { PagedList, PressableRow, Text } from '@/components';
 import { openResult } from '@/features/results/result-routes';
 
-import { PagedList } from './PagedList';
 import { formatRunCount, METRIC_TEXT } from './trend-text';
 
 interface RecordRowProps {

@@ -1,4 +1,5 @@
 import {
+  AVERAGE_WINDOW_SIZE,
   formatDate,
   formatInteger,
   MISSING_VALUE,
@@ -28,14 +29,14 @@ interface TrendTilesProps {
 export function TrendTiles({ selection, range, best, latestRun, resultCount }: TrendTilesProps) {
   const { formatValue, formatSpokenValue } = METRIC_TEXT[selection.metric];
   const bestLabels = getBestLabels(selection);
-  const averageLabel = `Average of ${latestRun?.windowSize ?? 5}`;
-  const speakValue = (value?: number) => (value === undefined ? 'none yet' : formatSpokenValue(value));
+  const averageLabel = `Average of ${latestRun?.windowSize ?? AVERAGE_WINDOW_SIZE}`;
+  const describeValue = (value?: number) => (value === undefined ? 'none yet' : formatSpokenValue(value));
   return (
     <View style={layoutStyles.tiles}>
-      <Card label={`${bestLabels.long}, ${speakValue(best?.value)}`} style={layoutStyles.tile}>
+      <Card label={`${bestLabels.long}, ${describeValue(best?.value)}`} style={layoutStyles.tile}>
         <Statistic label={bestLabels.short} value={best ? formatValue(best.value) : MISSING_VALUE} />
       </Card>
-      <Card label={`${averageLabel}, ${speakValue(latestRun?.average)}`} style={layoutStyles.tile}>
+      <Card label={`${averageLabel}, ${describeValue(latestRun?.average)}`} style={layoutStyles.tile}>
         <Statistic label={averageLabel} value={latestRun ? formatValue(latestRun.average) : MISSING_VALUE} />
       </Card>
       <Card label={`${RANGE_TEXT[range].title}, ${formatRunCount(resultCount)}`} style={layoutStyles.tile}>

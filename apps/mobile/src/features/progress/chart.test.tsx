@@ -5,9 +5,9 @@ import {
   findChart,
   getChartCanvas,
   getSpokenSelection,
-  launchWithResults,
   stepChart,
-} from '@test/chart-fixtures';
+} from '@test/chart-helpers';
+import { launchWithResults } from '@test/result-helpers';
 import { press, pressTab, screen } from '@test/test-phone';
 import { act } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -20,7 +20,7 @@ import { Markers } from './chart/ChartMarks';
 const HIDDEN = { includeHiddenElements: true };
 
 async function openChart(...args: Parameters<typeof buildWeeklyResults>) {
-  const phone = await launchWithResults('/athletes/A100/progress', buildWeeklyResults(...args));
+  const phone = await launchWithResults(buildWeeklyResults(...args), '/athletes/A100/progress');
   await findChart();
   return phone;
 }
@@ -104,7 +104,7 @@ test('the chart has as many elements with 1,000 results as with 10', async () =>
     // Both histories cover the same dates and times, so their axes have the same ticks.
     const results = Array.from({ length: 1000 }, (_, index) => 1500 + (index % 2) * 60);
     const history = buildWeeklyResults(results).filter((_, index) => index % (999 / (resultCount - 1)) === 0);
-    await launchWithResults('/athletes/A100/progress', history);
+    await launchWithResults(history, '/athletes/A100/progress');
     await pressTab('All');
     const chart = await findChart();
     expect(listMarkers('dot')).toHaveLength(resultCount);

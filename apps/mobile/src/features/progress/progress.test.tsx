@@ -1,6 +1,7 @@
 import { FakeProblem } from '@dev/fake-server';
 import { buildWeeklyResults } from '@saturday-five/shared/testing';
-import { findChart, launchWithResults } from '@test/chart-fixtures';
+import { findChart } from '@test/chart-helpers';
+import { launchWithResults } from '@test/result-helpers';
 import { createTestPhone, launchLinkedPhone, press, pressTab, screen } from '@test/test-phone';
 
 type Entries = Parameters<typeof buildWeeklyResults>[0];
@@ -10,7 +11,7 @@ const KINGSTON = { eventId: '3', eventShortName: 'Kingston' };
 const JUNIOR = { eventId: '5', eventShortName: 'Bushy juniors', isJunior: true };
 
 const openProgress = (entries: Entries, lastDate?: string) =>
-  launchWithResults(PROGRESS_URL, buildWeeklyResults(entries, lastDate));
+  launchWithResults(buildWeeklyResults(entries, lastDate), PROGRESS_URL);
 
 describe('hints', () => {
   test('one result gives the hint and no chart', async () => {
@@ -21,7 +22,7 @@ describe('hints', () => {
   });
 
   test('the hint leads to the map', async () => {
-    await launchWithResults('/', buildWeeklyResults([1500]));
+    await launchWithResults(buildWeeklyResults([1500]));
     await press('Progress. One more run starts your trend');
 
     await press('Find an event');
@@ -207,7 +208,7 @@ describe('data states', () => {
 
 describe('the trend card on Home', () => {
   test('gives the average and its change, and opens Progress', async () => {
-    await launchWithResults('/', buildWeeklyResults([...Array(5).fill(1499), ...Array(5).fill(1478)]));
+    await launchWithResults(buildWeeklyResults([...Array(5).fill(1499), ...Array(5).fill(1478)]));
 
     await press('Progress. Average of last 5, 24 minutes 38 seconds, 21 s faster than 5 runs ago');
 

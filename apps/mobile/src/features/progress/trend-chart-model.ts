@@ -30,11 +30,15 @@ function getMarkerKind(point: TrendPoint, { min, max }: ValueAxis): MarkerKind {
 }
 
 /** Lists only what the chart draws. */
-function buildLegend(pointsByKind: PointsByKind, runCount: number, bestLabel: string | null): LegendEntry[] {
+function buildLegend(
+  pointsByKind: PointsByKind,
+  runs: readonly RunPoint[],
+  bestLabel: string | null,
+): LegendEntry[] {
   const pinnedKind = PINNED_KINDS.find((kind) => pointsByKind[kind]);
   return compact([
     pointsByKind.run && { label: 'Run', markStyle: MARKER_STYLES.run },
-    runCount > 1 && { label: 'Average of 5', markStyle: LINE_STYLES.average },
+    runs.length > 1 && { label: `Average of ${runs.at(-1)!.windowSize}`, markStyle: LINE_STYLES.average },
     bestLabel && { label: bestLabel, markStyle: LINE_STYLES.best },
     pointsByKind.walkOrJog && { label: 'Walk or jog', markStyle: MARKER_STYLES.walkOrJog },
     pinnedKind && { label: 'Off the scale', markStyle: MARKER_STYLES[pinnedKind] },
@@ -88,7 +92,7 @@ export function buildTrendChartModel(
     best,
     bestLabels,
     axes: { dateAxis, valueAxis },
-    legend: buildLegend(pointsByKind, runs.length, best && bestLabels.long),
+    legend: buildLegend(pointsByKind, runs, best && bestLabels.long),
     summary: summarizeChart(points, runs, best, selection),
   };
 }

@@ -1,8 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, ListGroup, PressableRow, SectionLabel, Text } from '@/components';
 import { spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { ListGroup } from './ListGroup';
+import { PressableRow } from './PressableRow';
+import { SectionLabel } from './SectionLabel';
+import { Text } from './Text';
 
 const INITIAL_ROW_COUNT = 4;
 const PAGE_SIZE = 20;

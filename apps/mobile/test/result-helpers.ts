@@ -1,17 +1,29 @@
 import type { Athlete, Result } from '@saturday-five/shared';
 
+import { addFollow } from './friend-fixtures';
 import { createTestPhone } from './test-phone';
 
 const RESULTS_STALE_TIME_MS = 61 * 60_000;
 
 type TestPhone = ReturnType<typeof createTestPhone>;
 
-/** A running phone that is linked to A100, whose history is `results`. */
-export async function launchWithResults(results: Result[], initialUrl = '/', athlete: Partial<Athlete> = {}) {
+interface LaunchOptions {
+  /** Replaces fields of A100. */
+  athlete?: Partial<Athlete>;
+  followedIds?: string[];
+}
+
+/** A running phone that is linked to A100, with `results` as every result on the server. */
+export async function launchWithResults(
+  results: Result[],
+  initialUrl = '/',
+  { athlete, followedIds = [] }: LaunchOptions = {},
+) {
   const phone = createTestPhone();
   phone.server.state.results = results;
   Object.assign(phone.server.state.athletes[0]!, athlete);
-  await phone.link();
+  const account = await phone.link();
+  for (const athleteId of followedIds) addFollow(account, athleteId);
   await phone.launch(initialUrl);
   return phone;
 }
