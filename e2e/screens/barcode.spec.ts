@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/capture';
-import { expect, getButton, linkAthlete, openTab, test } from '../support/fixtures';
+import { callApi, expect, getButton, linkAthlete, openTab, test } from '../support/fixtures';
 
 test('Barcode and its emergency contact', async ({ page, context }) => {
   await linkAthlete(page, 'A500');
@@ -20,4 +20,13 @@ test('Barcode and its emergency contact', async ({ page, context }) => {
   await context.setOffline(true);
   await expect(page.getByText('Chris · 07700 900123')).toBeVisible();
   await captureScreen(page, 'barcode-offline');
+});
+
+test('Barcode with family', async ({ page }) => {
+  await linkAthlete(page, 'A500');
+  await callApi(page, 'POST', '/follows', { athleteId: 'A700', isFamily: true });
+  await callApi(page, 'POST', '/follows', { athleteId: 'A103', nickname: 'Granny Margaret', isFamily: true });
+  await openTab(page, 'Barcode');
+  await page.getByRole('checkbox', { name: 'Isla' }).click();
+  await captureScreen(page, 'barcode-family');
 });

@@ -1,5 +1,7 @@
+import { addAthlete, addFollow } from '@test/friend-fixtures';
 import {
   advanceTime,
+  createLinkedPhone,
   createTestPhone,
   launchLinkedPhone,
   press,
@@ -7,6 +9,7 @@ import {
   screen,
   typeText,
 } from '@test/test-phone';
+import { fireEvent } from '@testing-library/react-native';
 
 import { emergencyContactSchema } from './emergency-contacts';
 
@@ -35,8 +38,7 @@ describe('display', () => {
 
 describe('availability', () => {
   test('a cold start shows the barcode while no request is answered', async () => {
-    const phone = createTestPhone();
-    await phone.link();
+    const phone = await createLinkedPhone();
     phone.services.api.adapter = () => new Promise(() => {});
     await phone.launch('/barcode');
     expect(screen.getByRole('img', { name: 'Barcode for A100' })).toBeOnTheScreen();
@@ -51,8 +53,7 @@ describe('availability', () => {
   });
 
   test('after a 401 the barcode is one tap from Welcome', async () => {
-    const phone = createTestPhone();
-    await phone.link();
+    const phone = await createLinkedPhone();
     phone.server.state.tokens.clear();
     await phone.launch();
 
@@ -71,6 +72,34 @@ describe('availability', () => {
     await press('Show my barcode');
 
     expect(screen.getByRole('img', { name: 'Barcode for A1234567' })).toBeOnTheScreen();
+  });
+});
+
+describe('family that the provider cannot look up', () => {
+  test('a barcode is named by the nickname', async () => {
+    const phone = await createLinkedPhone();
+    addAthlete(phone.server, { id: 'A700', firstName: '', lastNameInitial: '', lastSyncedAt: null });
+    addFollow(phone.account, 'A700', { nickname: 'Isla', isFamily: true });
+    await phone.launch('/barcode');
+
+    await press('Isla', 'checkbox');
+
+    expect(screen.getAllByText('Isla')).toHaveLength(2);
+  });
+
+  test('a barcode added offline stays when the connection returns', async () => {
+    const phone = await launchLinkedPhone('/add-friend');
+    phone.server.state.providerStatus = 'refused';
+    await phone.setOnline(false);
+    await typeText('Athlete number', 'A700');
+    fireEvent(screen.getByRole('switch', { name: 'Family' }), 'valueChange', true);
+    await press('Follow');
+
+    await phone.setOnline(true);
+    await pressTab('Barcode');
+    await press('A700', 'checkbox');
+
+    expect(screen.getByRole('img', { name: 'Barcode for A700' })).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import JsBarcode from 'jsbarcode';
 
 /** The blank margin that Code 128 requires on each side, in modules. */
-export const QUIET_ZONE_MODULES = 10;
+const QUIET_ZONE_MODULES = 10;
 
 /** The bars of `text` as one SVG path, one unit per module and one unit high, with its quiet zones. */
 export function encodeCode128(text: string): { path: string; moduleCount: number } {

@@ -1,8 +1,8 @@
-import { formatAthleteName, formatCount } from '@saturday-five/shared';
+import { formatAthleteName, formatCount, formatFollowName } from '@saturday-five/shared';
 import { useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 
-import { isPendingFollow, useFollowQueue } from '@/features/friends/follow-queue';
+import { useFollowQueue } from '@/features/friends/follow-queue';
 import { useRuntime, useSession } from '@/runtime';
 
 export interface BarcodeOwner {
@@ -33,13 +33,14 @@ export function useBarcodeOwners(athleteId: string): [BarcodeOwner, ...BarcodeOw
     .filter(({ isFamily }) => isFamily)
     .map((follow) => ({
       athleteId: follow.athleteId,
-      name: formatAthleteName(follow.athlete),
+      name: follow.athlete.firstName ? formatAthleteName(follow.athlete) : formatFollowName(follow),
       shortName: follow.nickname ?? (follow.athlete.firstName || follow.athleteId),
       detail: describeOwner(follow.runCount + follow.juniorRunCount),
     }));
-  // A child added at the start line, with no signal, needs a barcode at the finish.
+  // A child added at the start line, with no signal, needs a barcode at the finish, even if
+  // the server then cannot check the number.
   const queuedFamily = queue
-    .filter((entry) => entry.request.isFamily && isPendingFollow(entry))
+    .filter(({ request, rejectionCode }) => request.isFamily && rejectionCode !== 'athlete_not_found')
     .map(({ request }) => {
       const name = request.nickname ?? request.athleteId;
       return { athleteId: request.athleteId, name, shortName: name };
