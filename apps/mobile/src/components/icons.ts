@@ -42,8 +42,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MedalIcon from 'lucide-react-native/icons/medal';
 import PencilIcon from 'lucide-react-native/icons/pencil';
-import PercentIcon from 'lucide-react-native/icons/percent';
-import PlusIcon from 'lucide-react-native/icons/plus';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import RouteIcon from 'lucide-react-native/icons/route';
 import RulerIcon from 'lucide-react-native/icons/ruler';
@@ -58,8 +56,6 @@ import SunIcon from 'lucide-react-native/icons/sun';
 import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
-import TrendingDownIcon from 'lucide-react-native/icons/trending-down';
-import TrendingUpIcon from 'lucide-react-native/icons/trending-up';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
 import UserIcon from 'lucide-react-native/icons/user';
@@ -71,7 +67,6 @@ import XIcon from 'lucide-react-native/icons/x';
 import ZapIcon from 'lucide-react-native/icons/zap';
 
 export const icons = {
-  add: PlusIcon,
   addFriend: UserPlusIcon,
   appearance: SunMoonIcon,
   back: ChevronLeftIcon,
@@ -115,7 +110,6 @@ export const icons = {
   map: MapIcon,
   medal: MedalIcon,
   offline: WifiOffIcon,
-  percent: PercentIcon,
   personalBest: ZapIcon,
   phone: SmartphoneIcon,
   pin: MapPinIcon,
@@ -135,8 +129,6 @@ export const icons = {
   timer: TimerIcon,
   torch: FlashlightIcon,
   torchOff: FlashlightOffIcon,
-  trendDown: TrendingDownIcon,
-  trendUp: TrendingUpIcon,
   trophy: TrophyIcon,
   user: UserIcon,
   volunteer: HandHeartIcon,
