@@ -3,12 +3,9 @@ package testdb
 
 import (
 	"context"
-	"crypto/rand"
-	"errors"
 	"fmt"
 	"net/url"
 	"os"
-	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -45,25 +42,21 @@ func Open(t testing.TB, databaseURL string) *pgxpool.Pool {
 // NewURL returns the address of a new database, which is dropped when the test ends.
 func NewURL(t testing.TB) string {
 	t.Helper()
-	name := "saturday_five_test_" + strings.ToLower(rand.Text())
-	if err := executeOnServer("CREATE DATABASE " + name); err != nil {
+	if !isInsideMain {
+		t.Fatal("the package needs a TestMain that calls testdb.Main")
+	}
+	if err := ensureTemplate(); err != nil {
 		t.Fatalf("tests need PostgreSQL and a role with CREATEDB; start it or set DATABASE_URL (default %s): %v", defaultServerURL, err)
 	}
-	t.Cleanup(func() {
-		// WITH (FORCE) fails for a role that is not a superuser while autovacuum is in the database.
-		if err := errors.Join(executeOnServer(terminateSQL, name), executeOnServer("DROP DATABASE "+name)); err != nil {
-			t.Errorf("drop database %s: %v", name, err)
-		}
-	})
+	name := generateName()
+	if err := executeOnServer("CREATE DATABASE " + name + " TEMPLATE " + templateName); err != nil {
+		t.Fatalf("create database %s: %v", name, err)
+	}
+	t.Cleanup(func() { startDrop(name) })
 	databaseURL, err := buildDatabaseURL(name)
 	if err != nil {
 		t.Fatal(err)
 	}
-	pool, err := store.OpenMigrated(t.Context(), databaseURL)
-	if err != nil {
-		t.Fatal(err)
-	}
-	pool.Close()
 	return databaseURL
 }
 

@@ -1,0 +1,9 @@
+package store_test
+
+import (
+	"testing"
+
+	"saturdayfive/server/internal/testdb"
+)
+
+func TestMain(m *testing.M) { testdb.Main(m) }
