@@ -59,12 +59,11 @@ export function MapScreen() {
       />
       <MapSheet
         title={position ? 'Nearest' : titleWithoutPosition}
-        position={map.sheetPosition}
         restingHeight={padding.bottom}
         expandedHeight={size.height - padding.top}
         sheetTop={sheetTop}
         scrollKey={[...map.filters, map.selectedEvent?.id].join()}
-        onPositionChange={map.setSheetPosition}
+        selectedEventId={map.selectedEvent?.id}
         onBack={map.selectedEvent && map.clearSelection}
       >
         <MapSheetContent map={map} location={location} />

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -11,18 +11,18 @@ import { createThemedStyles, radius, shadows, spacing } from '@/theme';
 const POSITIONS = ['collapsed', 'resting', 'expanded'] as const;
 const COLLAPSED_HEIGHT = 60;
 
-export type SheetPosition = (typeof POSITIONS)[number];
+type SheetPosition = (typeof POSITIONS)[number];
 
 interface MapSheetProps {
   title: string;
-  position: SheetPosition;
   restingHeight: number;
   expandedHeight: number;
   /** Receives the sheet's top edge while it moves. */
   sheetTop: SharedValue<number>;
   /** The content scrolls to its top when this changes. */
   scrollKey: string;
-  onPositionChange: (position: SheetPosition) => void;
+  /** The sheet returns to its resting height when an event is selected. */
+  selectedEventId: string | undefined;
   /** What Android's back button does while the sheet is not expanded. Undefined leaves the screen. */
   onBack: (() => void) | undefined;
   children: ReactNode;
@@ -42,8 +42,7 @@ function useAndroidBack(onBack: (() => void) | undefined) {
 
 /** The map's permanent sheet. Its header is also a button, for people who cannot drag. */
 export function MapSheet(props: MapSheetProps) {
-  const { title, position, restingHeight, expandedHeight, sheetTop, scrollKey, onPositionChange, onBack } =
-    props;
+  const { title, restingHeight, expandedHeight, sheetTop, scrollKey, selectedEventId, onBack } = props;
   const styles = useStyles();
   const check = useCheckSummary();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -52,14 +51,22 @@ export function MapSheet(props: MapSheetProps) {
     () => [COLLAPSED_HEIGHT, restingHeight, expandedHeight],
     [restingHeight, expandedHeight],
   );
+  // This only mirrors the sheet. As its `index`, a late onChange could undo a newer move.
+  const [position, setPosition] = useState<SheetPosition>('resting');
   const isExpanded = position === 'expanded';
 
-  useAndroidBack(isExpanded ? () => onPositionChange('resting') : onBack);
+  function moveSheet(newPosition: SheetPosition) {
+    setPosition(newPosition);
+    sheetRef.current?.snapToIndex(POSITIONS.indexOf(newPosition));
+  }
+
+  useAndroidBack(isExpanded ? () => moveSheet('resting') : onBack);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
-  // A change of the `index` prop would make the library write a shared value during render.
-  useEffect(() => sheetRef.current?.snapToIndex(POSITIONS.indexOf(position)), [position]);
+  useEffect(() => {
+    if (selectedEventId) sheetRef.current?.snapToIndex(POSITIONS.indexOf('resting'));
+  }, [selectedEventId]);
 
   return (
     <BottomSheet
@@ -73,13 +80,13 @@ export function MapSheet(props: MapSheetProps) {
       handleComponent={null}
       backgroundComponent={null}
       style={styles.sheet}
-      onChange={(index) => onPositionChange(POSITIONS[index] ?? 'resting')}
+      onChange={(index) => setPosition(POSITIONS[index] ?? 'resting')}
     >
       <Pressable
         role="button"
         aria-label={`${title}. ${check.text}`}
         aria-expanded={isExpanded}
-        onPress={() => onPositionChange(position === 'resting' ? 'expanded' : 'resting')}
+        onPress={() => moveSheet(position === 'resting' ? 'expanded' : 'resting')}
         style={({ pressed }) => [styles.header, pressed && styles.pressed]}
       >
         <View style={styles.grabber} />

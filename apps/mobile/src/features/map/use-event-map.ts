@@ -19,7 +19,6 @@ import { useEventContext } from '@/features/events/use-event-context';
 import { useServices } from '@/runtime';
 
 import { buildEventMarker, buildLocationMarkers, LOCATION_DOT_KEY } from './build-markers';
-import type { SheetPosition } from './MapSheet';
 import { useMapCamera } from './use-map-camera';
 
 interface EventMapOptions {
@@ -37,7 +36,6 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
   const context = useEventContext();
   const { history, homeEventId } = context;
   const [filters, setFilters] = useState<EventFilter[]>([]);
-  const [sheetPosition, setSheetPosition] = useState<SheetPosition>('resting');
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const events = useMemo(() => filterEvents(catalogue, filters, history), [catalogue, filters, history]);
@@ -70,7 +68,6 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
     takeControl();
     setSelectedId(event.id);
     setCamera(focusEvent(event, camera));
-    setSheetPosition('resting');
     AccessibilityInfo.announceForAccessibility(
       `${event.shortName} selected. Details are at the top of the list.`,
     );
@@ -95,8 +92,6 @@ export function useEventMap({ catalogue, position, visibleSize, markerArea }: Ev
     homeEvent,
     filters,
     changeFilters,
-    sheetPosition,
-    setSheetPosition,
     selectedEvent,
     clearSelection: () => setSelectedId(null),
     markers: position ? [...buildLocationMarkers(position), ...eventMarkers] : eventMarkers,
