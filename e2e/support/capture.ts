@@ -41,8 +41,9 @@ function scaleText(page: Page, textScale: number) {
 
 async function applyVariant(page: Page, { phone, colorScheme, textScale }: Variant) {
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+  // The preview measures its safe-area frame when the insets change, so the size comes first.
   await page.setViewportSize({ width: phone.width, height: phone.height });
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(RELAYOUT_DURATION_MS);
   await scaleText(page, textScale);
