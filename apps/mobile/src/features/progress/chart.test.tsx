@@ -161,3 +161,10 @@ test('the PB marker is drawn only when the PB is in the range', async () => {
 
   expect(screen.getByTestId('best-marker', HIDDEN)).toBeOnTheScreen();
 });
+
+test('the legend names the number of runs in a short history’s average', async () => {
+  await openChart([1500, 1490]);
+
+  expect(screen.queryByText('Average of 5', HIDDEN)).toBeNull();
+  expect(screen.getAllByText('Average of 2', HIDDEN)).toHaveLength(2);
+});
