@@ -37,5 +37,5 @@ module.exports = {
     '^react-native-reanimated/mock$': '<rootDir>/test/actual-reanimated.ts',
   },
   // The first test of a file loads every route, which is slow on a cold transform cache.
-  testTimeout: 300_000,
+  testTimeout: 600_000,
 };
