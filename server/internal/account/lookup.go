@@ -12,15 +12,19 @@ import (
 	"saturdayfive/server/internal/store"
 )
 
-// The next batch waits for the current one, so a query on a dead connection must end well before its requests do.
-const lookupTimeout = 5 * time.Second
+const (
+	// Further requests wait, and share the next query.
+	maxConcurrentLookupCount = 3
+	// A query on a dead connection must end well before the requests that wait for it do.
+	lookupTimeout = 5 * time.Second
+)
 
 // accountLookup checks the accounts of concurrent requests in one query. A request joins only a query that
 // has not started, so unlike a cache it never accepts an account that was deleted before the request.
 type accountLookup struct {
-	mutex     sync.Mutex
-	pending   *lookupBatch
-	isRunning bool
+	mutex       sync.Mutex
+	pending     *lookupBatch
+	workerCount int
 }
 
 // lookupBatch has its rows and err once done is closed.
@@ -57,8 +61,8 @@ func (l *accountLookup) joinBatch(db store.DBTX, userID uuid.UUID) *lookupBatch 
 		l.pending = &lookupBatch{done: make(chan struct{})}
 	}
 	l.pending.userIDs = append(l.pending.userIDs, userID)
-	if !l.isRunning {
-		l.isRunning = true
+	if len(l.pending.userIDs) == 1 && l.workerCount < maxConcurrentLookupCount {
+		l.workerCount++
 		go l.runBatches(db)
 	}
 	return l.pending
@@ -73,11 +77,14 @@ func (l *accountLookup) runBatches(db store.DBTX) {
 	}
 }
 
-// takeBatch returns nil when no request is waiting, and the next one then starts runBatches again.
+// takeBatch returns nil when no request is waiting, which ends the worker.
 func (l *accountLookup) takeBatch() *lookupBatch {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	batch := l.pending
-	l.pending, l.isRunning = nil, batch != nil
+	l.pending = nil
+	if batch == nil {
+		l.workerCount--
+	}
 	return batch
 }

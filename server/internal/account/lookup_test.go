@@ -25,18 +25,20 @@ func (db blockingDatabase) Query(_ context.Context, _ string, arguments ...any) 
 	return nil, errors.ErrUnsupported
 }
 
-func TestRequestsDuringAQueryShareTheNextOne(t *testing.T) {
+func TestRequestsDuringTheRunningQueriesShareTheNextOne(t *testing.T) {
 	var lookup accountLookup
 	db := blockingDatabase{queries: make(chan []uuid.UUID), released: make(chan struct{})}
 	userIDs := []uuid.UUID{uuid.New(), uuid.New()}
-	first := lookup.joinBatch(db, userIDs[0])
-	<-db.queries
+	for range maxConcurrentLookupCount {
+		lookup.joinBatch(db, userIDs[0])
+		<-db.queries
+	}
 
-	second := lookup.joinBatch(db, userIDs[0])
+	lookup.joinBatch(db, userIDs[0])
 	lookup.joinBatch(db, userIDs[1])
 	close(db.released)
 
-	if queriedIDs := <-db.queries; second == first || !slices.Equal(queriedIDs, userIDs) {
-		t.Errorf("second query has user ids %v, expected a new batch of %v", queriedIDs, userIDs)
+	if queriedIDs := <-db.queries; !slices.Equal(queriedIDs, userIDs) {
+		t.Errorf("the next query has user ids %v, expected %v", queriedIDs, userIDs)
 	}
 }

@@ -22,13 +22,14 @@ import (
 
 // Service must not be copied. The caller must call Close.
 type Service struct {
-	Pool    *pgxpool.Pool
-	History *history.Service
-	Uploads imports.FileStore
-	Mailer  mail.Mailer // Nil when the deployment sends no mail.
-	Secret  []byte
-	Now     func() time.Time
-	Logger  *slog.Logger
+	Pool           *pgxpool.Pool
+	History        *history.Service
+	Uploads        imports.FileStore
+	Mailer         mail.Mailer // Nil when the deployment sends no mail.
+	VerifiedTokens *TokenCache
+	Secret         []byte
+	Now            func() time.Time
+	Logger         *slog.Logger
 
 	lookup      accountLookup
 	pendingMail sync.WaitGroup

@@ -2,15 +2,20 @@ package account
 
 import (
 	"context"
+	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 
 	"saturdayfive/server/internal/domain"
 )
 
-const tokenLifetime = 30 * 24 * time.Hour
+const (
+	tokenLifetime  = 30 * 24 * time.Hour
+	tokenCacheSize = 4096
+)
 
 var errInvalidToken = domain.Errorf(domain.CodeUnauthorized, "the bearer token is missing, invalid or expired")
 
@@ -22,9 +27,31 @@ type Identity struct {
 	CatalogueRevision int64
 }
 
+// TokenCache holds the identities of recently verified tokens.
+type TokenCache = lru.Cache[string, Identity]
+
+// NewTokenCache returns an empty TokenCache.
+func NewTokenCache() *TokenCache {
+	cache, _ := lru.New[string, Identity](tokenCacheSize) // Fails only for a size below 1.
+	return cache
+}
+
 // Authenticate verifies token and that its account exists. A database failure is never CodeUnauthorized,
 // because the app signs out on that.
 func (s *Service) Authenticate(ctx context.Context, token string) (Identity, error) {
+	identity, err := s.verifyToken(token)
+	if err != nil {
+		return Identity{}, err
+	}
+	identity.CatalogueRevision, err = s.lookup.findAccount(ctx, s.Pool, identity.UserID)
+	return identity, err
+}
+
+// verifyToken parses a token once, since only its expiry can change the outcome.
+func (s *Service) verifyToken(token string) (Identity, error) {
+	if identity, isCached := s.VerifiedTokens.Get(token); isCached && s.Now().Before(identity.ExpiresAt) {
+		return identity, nil
+	}
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.Now))
@@ -35,11 +62,10 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 	if err != nil {
 		return Identity{}, errInvalidToken
 	}
-	catalogueRevision, err := s.lookup.findAccount(ctx, s.Pool, userID)
-	if err != nil {
-		return Identity{}, err
-	}
-	return Identity{UserID: userID, ExpiresAt: claims.ExpiresAt.Time, CatalogueRevision: catalogueRevision}, nil
+	identity := Identity{UserID: userID, ExpiresAt: claims.ExpiresAt.Time}
+	// The token can be a substring of a much longer header.
+	s.VerifiedTokens.Add(strings.Clone(token), identity)
+	return identity, nil
 }
 
 func (s *Service) issueToken(userID uuid.UUID) (string, error) {
