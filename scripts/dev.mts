@@ -3,13 +3,15 @@ import { spawn, spawnSync, type ChildProcess, type StdioOptions } from 'node:chi
 import { createRequire } from 'node:module';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { lanNetwork } from 'lan-network';
+const requireModule = createRequire(import.meta.url);
+// The package has only a CommonJS entry.
+const { lanNetwork }: typeof import('lan-network') = requireModule('lan-network');
 
 const API_PORT = process.env.HTTP_ADDR?.split(':').at(-1) ?? '8080';
 const PHONE_PORT = '8081';
 const PREVIEW_PORT = '8082';
 const SERVER_BINARY = 'server/bin/dev';
-const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const EXPO_CLI = requireModule.resolve('expo/bin/cli');
 
 const children: ChildProcess[] = [];
 let isStopping = false;
