@@ -7,13 +7,20 @@ export { expect };
 /** Chromium logs these itself for each refused or failed request, which some tests cause on purpose. */
 const NETWORK_LOG = /^Failed to load resource|^WebSocket connection to/;
 
+/** React's development build, used with E2E_USE_DEV, reports a native prop that victory-native sets. */
+const VICTORY_PROP_LOG = /^React does not recognize .* accessibilityHint/;
+
 /** A test fails when the app logs an error or throws. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) errors.push(message.text());
+      if (
+        message.type() === 'error' &&
+        ![NETWORK_LOG, VICTORY_PROP_LOG].some((log) => log.test(message.text()))
+      )
+        errors.push(message.text());
     });
     await runTest(page);
     expect(errors).toEqual([]);
