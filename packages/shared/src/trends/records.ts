@@ -1,5 +1,3 @@
-import countBy from 'lodash/countBy';
-import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 
 import type { Result } from '../api';
@@ -14,7 +12,11 @@ export interface YearCount {
 
 /** Every year from the first result to the last, with 0 for a year without one. Walks and jogs count. */
 export function countResultsByYear(results: readonly Result[]): YearCount[] {
-  const counts = countBy(results, ({ runDate }) => getYear(runDate));
+  const counts: Record<number, number> = {};
+  for (const { runDate } of results) {
+    const year = getYear(runDate);
+    counts[year] = (counts[year] ?? 0) + 1;
+  }
   const years = Object.keys(counts).map(Number);
   if (years.length === 0) return [];
   return range(Math.min(...years), Math.max(...years) + 1).map((year) => ({
@@ -34,7 +36,15 @@ function listGroupBests(
   metric: TrendMetric,
   getGroupKey: (point: TrendPoint) => string | number,
 ): GroupBest[] {
-  return Object.values(groupBy(points, getGroupKey)).flatMap((group) => {
+  // lodash's groupBy takes twice as long in an interpreter.
+  const groups = new Map<string | number, TrendPoint[]>();
+  for (const point of points) {
+    const key = getGroupKey(point);
+    const group = groups.get(key);
+    if (group) group.push(point);
+    else groups.set(key, [point]);
+  }
+  return [...groups.values()].flatMap((group) => {
     const best = findBestRun(group, metric);
     return best ? [{ best, resultCount: group.length }] : [];
   });

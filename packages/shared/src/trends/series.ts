@@ -7,19 +7,14 @@ export type Series = '5k' | 'junior';
 const DISTANCES_KM: Record<Series, number> = { '5k': 5, junior: 2 };
 const RECENT_RESULT_COUNT = 10;
 
-function getSeries(result: Pick<Result, 'isJunior'>): Series {
-  return result.isJunior ? 'junior' : '5k';
-}
-
 export function filterBySeries(results: readonly Result[], series: Series): Result[] {
-  return results.filter((result) => getSeries(result) === series);
+  const isJunior = series === 'junior';
+  return results.filter((result) => result.isJunior === isJunior);
 }
 
 /** The series that have a result, 5k first. */
 export function listSeries(results: readonly Result[]): Series[] {
-  return (['5k', 'junior'] as const).filter((series) =>
-    results.some((result) => getSeries(result) === series),
-  );
+  return (['5k', 'junior'] as const).filter((series) => filterBySeries(results, series).length > 0);
 }
 
 /** The series of most recent results, so that one outing at the other distance does not switch it. 5k on a tie. */

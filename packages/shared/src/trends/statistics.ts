@@ -2,7 +2,8 @@ import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 
 import type { CalendarDate, Result } from '../api';
-import { findMainSeries, type Series } from './series';
+import { sortOldestFirst } from '../results/chronology';
+import { filterBySeries, findMainSeries, type Series } from './series';
 import {
   AVERAGE_WINDOW_SIZE,
   buildTrend,
@@ -75,7 +76,10 @@ export function computeRecentTrend(
   results: readonly Result[],
   series = findMainSeries(results),
 ): RecentTrend | null {
-  const runs = buildTrend(results, { series }).filter(isRunPoint);
+  const recentRuns = sortOldestFirst(filterBySeries(results, series))
+    .filter(({ activityType }) => activityType === 'run')
+    .slice(-(RECENT_AVERAGE_COUNT + AVERAGE_WINDOW_SIZE));
+  const runs = buildTrend(recentRuns, { series }).filter(isRunPoint);
   const latest = runs.at(-1);
   if (!latest) return null;
   const baseline = runs.at(-1 - AVERAGE_WINDOW_SIZE);

@@ -37,14 +37,10 @@ function computeFences(values: readonly number[]): Interval {
   return { min: lowerQuartile - margin, max: upperQuartile + margin };
 }
 
-function isInInterval(value: number, { min, max }: Interval): boolean {
-  return value >= min && value <= max;
-}
-
 /** The candidates that are not outliers among the values of `points`. */
 function removeOutliers(candidates: readonly number[], points: readonly TrendPoint[]): number[] {
-  const fences = computeFences(points.map(({ value }) => value));
-  return candidates.filter((value) => isInInterval(value, fences));
+  const { min, max } = computeFences(points.map(({ value }) => value));
+  return candidates.filter((value) => value >= min && value <= max);
 }
 
 function listAverages(points: readonly TrendPoint[]): number[] {
