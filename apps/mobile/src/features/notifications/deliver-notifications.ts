@@ -48,6 +48,8 @@ export function deliverNotifications(runtime: Runtime): Promise<void> {
 
 /** The background task. It can run with no screen mounted, so it reads the session from storage. */
 export async function runBackgroundCheck(services: Services): Promise<void> {
-  const runtime = await loadRuntime(services);
+  // Only the app writes the session: a 401 here would store a copy that the app may have deleted or renewed.
+  const secureStorage = { ...services.secureStorage, setItem: async () => {} };
+  const runtime = await loadRuntime({ ...services, secureStorage });
   if (runtime.session.getSession()?.token) await deliverNotifications(runtime);
 }

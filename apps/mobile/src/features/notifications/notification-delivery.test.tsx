@@ -1,4 +1,4 @@
-import { getSaturday } from '@dev/fake-server';
+import { FakeProblem, getSaturday } from '@dev/fake-server';
 import { buildCancellation, buildResult } from '@saturday-five/shared/testing';
 import { buildNotification } from '@test/build-notification';
 import {
@@ -88,6 +88,19 @@ describe('delivery', () => {
     await runBackgroundCheck(services);
 
     expect(shownTitles).toEqual([]);
+  });
+
+  test('a background check that is rejected after sign-out stores no session', async () => {
+    const { server, services, runtime } = await createOptedInPhone();
+    server.routes['GET /notifications'] = async () => {
+      await signOut(runtime);
+      throw new FakeProblem(401, 'unauthorized');
+    };
+
+    await expect(runBackgroundCheck(services)).rejects.toMatchObject({ code: 'unauthorized' });
+    await advanceTime();
+
+    expect(services.secureStorage.items.has('session.v1')).toBe(false);
   });
 
   test('a phone that has not opted in sends no request', async () => {
