@@ -24,21 +24,23 @@ export function ScreenHeader({ title, overline, hasBackButton, action, textColor
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       {hasBackButton && <IconButton icon="back" label="Back" onPress={navigateBack} />}
       <View style={styles.titles}>
-        {overline ? (
-          <Text variant="label" color={textColor} numberOfLines={1}>
-            {overline}
-          </Text>
-        ) : null}
+        <View style={styles.overlineRow}>
+          <OfflinePill />
+          {overline ? (
+            <Text variant="label" color={textColor} numberOfLines={1} style={styles.overline}>
+              {overline}
+            </Text>
+          ) : null}
+        </View>
         <Text
           role="heading"
-          variant={hasBackButton && title.length > 14 ? 'statistic' : 'title'}
+          variant={hasBackButton && title.length > 12 ? 'statistic' : 'title'}
           color={textColor}
           numberOfLines={2}
         >
           {title}
         </Text>
       </View>
-      <OfflinePill />
       {action}
     </View>
   );
@@ -53,4 +55,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   titles: { flex: 1 },
+  overlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  overline: { flexShrink: 1 },
 });

@@ -62,6 +62,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.control,
+    // The border separates the toast from a button or card of the same colour beneath it.
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.inverse,
     boxShadow: shadows.raised,
   },
