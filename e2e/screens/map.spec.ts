@@ -24,7 +24,8 @@ test('Map with a position', async ({ page }) => {
   await expect(getFirstRow(page)).toContainText('km');
   await captureScreen(page, 'map');
 
-  await getButton(page, /^Nearest\./).click();
+  // click() retries while the sheet is moving, and each retry scrolls the sheet's container out of position.
+  await getButton(page, /^Nearest\./).dispatchEvent('click');
   await captureScreen(page, 'map-expanded');
 
   await page.getByRole('checkbox', { name: 'New letter' }).click();
